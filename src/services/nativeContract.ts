@@ -1,12 +1,6 @@
 /** The values that cross between TypeScript and Kotlin, as JSON. Kotlin mirrors these types. */
 
-/** A rectangle in fractions (0 to 1) of the display's width and height. */
-export interface DisplayRectangle {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
+import type { Rectangle } from '../domain/coverage';
 
 /**
  * The position of a draggable control, in fractions of the distance that it can travel: 0 is flush
@@ -28,7 +22,7 @@ export interface OverlayState {
   offsetDp: number;
   /** 4×5, row-major, in sRGB. The offsets in the fifth column range from 0 to 1. */
   colorMatrix: number[];
-  coveredRectangles: DisplayRectangle[];
+  coveredRectangles: Rectangle[];
   /** 0 keeps the window and draws nothing, which is the state during a peek. */
   alpha: number;
   /** Duration of the transition to `alpha`. */

@@ -1,0 +1,27 @@
+import * as z from 'zod/mini';
+
+import { clampToRange, type Range } from './range';
+
+/** Rounds and clamps a number to `range`. Any other type becomes `defaultValue`. */
+export function createIntegerSchema(range: Range, defaultValue: number): z.ZodMiniType<number> {
+  const clampInteger = (value: number): number => clampToRange(Math.round(value), range);
+  return z.catch(z.pipe(z.number(), z.transform(clampInteger)), defaultValue);
+}
+
+export function createFractionSchema(defaultValue: number): z.ZodMiniType<number> {
+  const clampFraction = (value: number): number => clampToRange(value, { min: 0, max: 1 });
+  return z.catch(z.pipe(z.number(), z.transform(clampFraction)), defaultValue);
+}
+
+export function createFlagSchema(defaultValue: boolean): z.ZodMiniType<boolean> {
+  return z.catch(z.boolean(), defaultValue);
+}
+
+/** For an object schema whose fields all have defaults: a value of another type becomes those. */
+export function addObjectDefault<Value>(schema: z.ZodMiniType<Value>): z.ZodMiniType<Value> {
+  return z.catch(schema, () => schema.parse({}));
+}
+
+export const idSchema = z.string().check(z.minLength(1));
+export const createdAtSchema = z.catch(z.number(), 0);
+export const packageNamesSchema = z.catch(z.array(z.string()), []);

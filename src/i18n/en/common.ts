@@ -1,0 +1,2 @@
+export const common = { appName: 'Privacy Filter' };
+export const patterns = {};

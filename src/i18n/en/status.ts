@@ -1,0 +1,46 @@
+export const status = {
+  name: { off: 'Off', on: 'On', paused: 'Paused' },
+  onBy: {
+    manual: 'Turned on by you',
+    schedule: 'By schedule',
+    screen: 'Turned on with the screen',
+    app: 'In a chosen app',
+  },
+  offBy: {
+    initial: 'Your screen is in plain view',
+    manual: 'Turned off by you',
+    schedule: 'The schedule ended',
+    screen: 'Turned off with the screen',
+    app: 'You left a chosen app',
+    autoOff: 'Turned off by the timer',
+    boot: 'Off after a restart',
+    permission: 'Off since the permission was removed',
+    failure: 'The filter had to stop. Turn it on again.',
+  },
+  until: '{{reason}}, until {{time}}',
+  offUntil: '{{reason}}. On again at {{time}}',
+  untilNextApp: '{{reason}}, until you open a chosen app',
+  turnsOnAt: 'Turns on at {{time}}',
+  turnsOffAt: 'Turns off at {{time}}',
+  resumesAt: 'Back on at {{time}}',
+  waitingForPermission: 'Waiting for permission',
+  waitingForChosenApp: 'Waiting for a chosen app',
+  screenRuleWaits: 'Off after a restart. Turn it on once, and it follows the screen again.',
+  nothingHidden: 'Nothing is hidden at 0%',
+  excludedApp: 'This app is never covered',
+};
+
+export const notification = {
+  channelName: 'Filter status',
+  title: '{{status}} · {{strength}}%',
+  pauseHint: 'A button ignores your taps? Pause the filter, then try again.',
+  action: {
+    turnOn: 'On',
+    turnOff: 'Off',
+    pause: 'Pause',
+    resume: 'Resume',
+    decreaseStrength: 'Weaker',
+    increaseStrength: 'Stronger',
+  },
+  clearRegionHandle: 'Move the peek window',
+};

@@ -1,0 +1,36 @@
+import { getTurnOnStrength } from '../domain/strength';
+import { applyEvent } from './applyEvent';
+import { applyInputs } from './applyInputs';
+import { changeSettings } from './changeSettings';
+import type { RuntimeEvent, RuntimeInputs, RuntimeState } from './runtimeState';
+import { needsForegroundApps } from './selectors';
+import { expireStrengthConfirmation, updateStrengthConfirmation } from './strengthConfirmation';
+import { updateTilt } from './updateTilt';
+
+/** The pure step: elapsed deadlines first, then the event, then what follows from both. */
+export function stepRuntime(
+  previous: RuntimeState,
+  event: RuntimeEvent,
+  inputs: RuntimeInputs,
+): RuntimeState {
+  let state = expireStrengthConfirmation(applyInputs(previous, inputs));
+  state = applyEvent(state, event);
+  if (wasTurnedOn(previous, state)) state = applyTurnOn(state);
+  if (!needsForegroundApps(state)) {
+    state = { ...state, visiblePackageNames: null, isNextForegroundReportPassive: false };
+  }
+  state = updateTilt(previous, state, event);
+  return updateStrengthConfirmation(previous, state, event);
+}
+
+function wasTurnedOn(previous: RuntimeState, state: RuntimeState): boolean {
+  return (state.filter.onSinceMs ?? -Infinity) > (previous.filter.onSinceMs ?? -Infinity);
+}
+
+function applyTurnOn(turnedOn: RuntimeState): RuntimeState {
+  let state = { ...turnedOn, isNotificationRetained: false };
+  const { strength, hints } = state.settings;
+  const percent = getTurnOnStrength(strength.percent);
+  if (percent !== strength.percent) state = changeSettings(state, { strength: { percent } });
+  return hints.hasTurnedOn ? state : changeSettings(state, { hints: { hasTurnedOn: true } });
+}

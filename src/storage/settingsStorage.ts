@@ -1,0 +1,93 @@
+import type * as z from 'zod/mini';
+
+import { customPatternSchema } from '../domain/customPattern';
+import { presetSchema } from '../domain/preset';
+import { scheduleSchema, type Schedule } from '../domain/schedule';
+import {
+  DEFAULT_SETTINGS,
+  RECORD_NAMES,
+  RECORD_SCHEMAS,
+  type Settings,
+  type SettingsCollections,
+  type SettingsRecords,
+} from '../domain/settings';
+import type { KeyValueStore } from '../services/services';
+import { DAMAGED_KEY_PREFIX, readRecord, writeRecord } from './recordStorage';
+
+export const FORMAT_VERSION = 1;
+const FORMAT_VERSION_KEY = 'formatVersion';
+
+type CollectionName = keyof SettingsCollections;
+const COLLECTION_NAMES: CollectionName[] = ['presets', 'customPatterns', 'schedules'];
+
+export function readSettings(store: KeyValueStore): Settings {
+  const records = RECORD_NAMES.map((name) => [
+    name,
+    readRecord<unknown>(store, name, RECORD_SCHEMAS[name]) ?? DEFAULT_SETTINGS[name],
+  ]);
+  return {
+    ...(Object.fromEntries(records) as SettingsRecords),
+    presets: readCollection(store, 'presets', presetSchema).sort(compareByCreation),
+    customPatterns: readCollection(store, 'customPatterns', customPatternSchema).sort(
+      compareByCreation,
+    ),
+    schedules: readCollection(store, 'schedules', scheduleSchema).sort(compareByStartTime),
+  };
+}
+
+/** Writes the records and the collection items whose identity differs from `storedSettings`. */
+export function writeSettings(
+  store: KeyValueStore,
+  settings: Settings,
+  storedSettings: Settings,
+): void {
+  writeFormatVersion(store);
+  for (const name of RECORD_NAMES) {
+    if (settings[name] !== storedSettings[name]) writeRecord(store, name, settings[name]);
+  }
+  for (const name of COLLECTION_NAMES) {
+    if (settings[name] === storedSettings[name]) continue;
+    const storedItems = new Map(storedSettings[name].map((item) => [item.id, item]));
+    for (const item of settings[name]) {
+      if (storedItems.get(item.id) !== item) writeRecord(store, `${name}/${item.id}`, item);
+      storedItems.delete(item.id);
+    }
+    for (const removedId of storedItems.keys()) store.remove(`${name}/${removedId}`);
+  }
+}
+
+export function deleteSettings(store: KeyValueStore): void {
+  const keyPrefixes = [DAMAGED_KEY_PREFIX, ...RECORD_NAMES, ...COLLECTION_NAMES];
+  for (const key of store.getAllKeys()) {
+    if (keyPrefixes.some((prefix) => key.startsWith(prefix))) store.remove(key);
+  }
+}
+
+export function writeFormatVersion(store: KeyValueStore): void {
+  if (store.getString(FORMAT_VERSION_KEY) === undefined) {
+    writeRecord(store, FORMAT_VERSION_KEY, FORMAT_VERSION);
+  }
+}
+
+export function compareByCreation(
+  first: { createdAtMs: number },
+  second: { createdAtMs: number },
+): number {
+  return first.createdAtMs - second.createdAtMs;
+}
+
+export function compareByStartTime(first: Schedule, second: Schedule): number {
+  return Number(first.startTime > second.startTime) - Number(first.startTime < second.startTime);
+}
+
+/** Each item has its own key, so a damaged item cannot take the others with it. */
+function readCollection<Item>(
+  store: KeyValueStore,
+  name: CollectionName,
+  schema: z.ZodMiniType<Item>,
+): Item[] {
+  return store
+    .getAllKeys()
+    .filter((key) => key.startsWith(`${name}/`))
+    .flatMap((key) => readRecord(store, key, schema) ?? []);
+}
