@@ -1,52 +1,59 @@
 import { PATTERN_TILE_SIZE_DP } from '../../src/domain/builtInPatterns';
-import { getLength, type Point } from './points';
+import type { Point } from './points';
 import type { Random } from './random';
+import { filterImage } from './spectrum';
 
-export interface NoiseBand {
+export interface NoiseOptions {
   periodDp: number;
-  /** The standard deviation of the amplitude spectrum about `periodDp`. */
+  /** The standard deviation of the Gaussian passband. */
   sigmaOctaves: number;
+  /** Each pass saturates and filters the noise again, which evens its ridges in height and width. */
+  saturationPassCount: number;
 }
 
-interface Wave {
-  radiansPerDp: Point;
-  amplitude: number;
-  phaseRadians: number;
-}
+const GRID_SIZE = 256;
+const SATURATION_GAIN = 3;
 
-const CUTOFF_SIGMAS = 2.5;
-
-/** Returns isotropic noise with mean 0 and variance 1. Every wave has whole cycles per tile. */
-export function createBandPassNoise(band: NoiseBand, random: Random): (point: Point) => number {
-  const waves = createWaves(band, random);
-  const variance = waves.reduce((sum, wave) => sum + wave.amplitude ** 2 / 2, 0);
-
-  return ({ x, y }) => {
-    let sum = 0;
-    for (const { radiansPerDp, amplitude, phaseRadians } of waves) {
-      sum += amplitude * Math.cos(radiansPerDp.x * x + radiansPerDp.y * y + phaseRadians);
-    }
-    return sum / Math.sqrt(variance);
-  };
-}
-
-function createWaves({ periodDp, sigmaOctaves }: NoiseBand, random: Random): Wave[] {
-  const centerCycleCount = PATTERN_TILE_SIZE_DP / periodDp;
-  const maxCycleCount = Math.ceil(centerCycleCount * 2 ** (CUTOFF_SIGMAS * sigmaOctaves));
-  const radiansPerCycle = (2 * Math.PI) / PATTERN_TILE_SIZE_DP;
-  const waves: Wave[] = [];
-
-  // A wave equals its mirror image through the origin, so a half-plane of frequencies is enough.
-  for (let y = 0; y <= maxCycleCount; y++) {
-    for (let x = y === 0 ? 1 : -maxCycleCount; x <= maxCycleCount; x++) {
-      const sigmas = Math.log2(getLength({ x, y }) / centerCycleCount) / sigmaOctaves;
-      if (Math.abs(sigmas) > CUTOFF_SIGMAS) continue;
-      waves.push({
-        radiansPerDp: { x: x * radiansPerCycle, y: y * radiansPerCycle },
-        amplitude: Math.exp(-(sigmas ** 2) / 2),
-        phaseRadians: random.sampleUniform(0, 2 * Math.PI),
-      });
-    }
+/** Returns isotropic noise with mean 0 and variance 1 that repeats with the tile. */
+export function createBandPassNoise(
+  options: NoiseOptions,
+  random: Random,
+): (point: Point) => number {
+  const whiteNoise = Float64Array.from({ length: GRID_SIZE ** 2 }, random.sampleNormal);
+  let grid = applyBandPass(whiteNoise, options);
+  for (let pass = 0; pass < options.saturationPassCount; pass++) {
+    grid = applyBandPass(
+      grid.map((value) => Math.tanh(SATURATION_GAIN * value)),
+      options,
+    );
   }
-  return waves;
+  return (point) => sampleBilinear(grid, point);
+}
+
+function applyBandPass(grid: Float64Array, { periodDp, sigmaOctaves }: NoiseOptions): Float64Array {
+  const filteredGrid = filterImage(grid, GRID_SIZE, (cycleCount) => {
+    const octaves = Math.log2((cycleCount * periodDp) / PATTERN_TILE_SIZE_DP);
+    return Math.exp(-((octaves / sigmaOctaves) ** 2) / 2);
+  });
+  const variance = filteredGrid.reduce((sum, value) => sum + value ** 2, 0) / grid.length;
+  return filteredGrid.map((value) => value / Math.sqrt(variance));
+}
+
+function sampleBilinear(grid: Float64Array, point: Point): number {
+  const x = (point.x * GRID_SIZE) / PATTERN_TILE_SIZE_DP;
+  const y = (point.y * GRID_SIZE) / PATTERN_TILE_SIZE_DP;
+  const left = Math.floor(x);
+  const top = Math.floor(y);
+  const sampleRow = (row: number): number =>
+    interpolate(getWrappedValue(grid, left, row), getWrappedValue(grid, left + 1, row), x - left);
+  return interpolate(sampleRow(top), sampleRow(top + 1), y - top);
+}
+
+function getWrappedValue(grid: Float64Array, column: number, row: number): number {
+  const wrapIndex = (index: number): number => ((index % GRID_SIZE) + GRID_SIZE) % GRID_SIZE;
+  return grid[wrapIndex(row) * GRID_SIZE + wrapIndex(column)] ?? 0;
+}
+
+function interpolate(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
 }

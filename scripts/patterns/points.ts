@@ -12,8 +12,8 @@ export interface LatticePoint extends Point {
   row: number;
 }
 
-const RELAXATION_STEP_COUNT = 200;
-const RELAXATION_RATE = 0.2;
+const RELAXATION_STEP_COUNT = 400;
+const RELAXATION_RATE = 1;
 
 /** Returns the origin of each cell of a grid that divides the tile. */
 export function createGrid(columnCount: number, rowCount: number): LatticePoint[] {
@@ -54,13 +54,17 @@ export interface Disc extends Point {
   radiusDp: number;
 }
 
-/** Places one disc per entry of `radiiDp` at random, then moves overlapping discs apart. */
+/** Fills the tile evenly with discs at random positions. Their radii cycle through `radiiDp`. */
 export function packDiscs(radiiDp: readonly number[], random: Random): Disc[] {
-  const discs = radiiDp.map((radiusDp) => ({
-    x: random.sampleUniform(0, PATTERN_TILE_SIZE_DP),
-    y: random.sampleUniform(0, PATTERN_TILE_SIZE_DP),
-    radiusDp,
-  }));
+  const cycleArea = radiiDp.reduce((sum, radiusDp) => sum + Math.PI * radiusDp ** 2, 0);
+  const cycleCount = Math.round(PATTERN_TILE_SIZE_DP ** 2 / cycleArea);
+  const discs = Array.from({ length: cycleCount }, () => radiiDp)
+    .flat()
+    .map((radiusDp) => ({
+      x: random.sampleUniform(0, PATTERN_TILE_SIZE_DP),
+      y: random.sampleUniform(0, PATTERN_TILE_SIZE_DP),
+      radiusDp,
+    }));
   for (let step = 0; step < RELAXATION_STEP_COUNT; step++) {
     discs.forEach((disc, index) => {
       for (const otherDisc of discs.slice(index + 1)) separateDiscs(disc, otherDisc);
@@ -75,7 +79,9 @@ function separateDiscs(first: Disc, second: Disc): void {
   const overlapDp = first.radiusDp + second.radiusDp - distanceDp;
   if (overlapDp <= 0) return;
 
-  const factor = (RELAXATION_RATE * overlapDp) / distanceDp;
+  // A quadratic force shares the overlap evenly, where a linear force leaves a few deep ones.
+  const factor =
+    (RELAXATION_RATE * overlapDp ** 2) / (first.radiusDp + second.radiusDp) / distanceDp;
   first.x -= offset.x * factor;
   first.y -= offset.y * factor;
   second.x += offset.x * factor;

@@ -34,6 +34,24 @@ export function drawCircle(radiusDp: number, color: string): string {
   return `<circle r="${radiusDp}" fill="${color}"/>`;
 }
 
+/** Draws the closed quadratic B-spline of `vertices`: their polygon with rounded corners. */
+export function drawSpline(vertices: readonly Point[], color: string): string {
+  const segments = vertices.map((vertex, index) => {
+    const next = vertices[(index + 1) % vertices.length] ?? vertex;
+    return {
+      control: `${vertex.x} ${vertex.y}`,
+      end: `${(vertex.x + next.x) / 2} ${(vertex.y + next.y) / 2}`,
+    };
+  });
+  const curves = segments.map(({ control, end }) => `Q${control} ${end}`);
+  return drawPath(`M${segments.at(-1)?.end}${curves.join('')}Z`, color);
+}
+
+/** Draws `shape` at each of `placements`. */
+export function repeatShape(shape: string, placements: readonly Placement[]): string[] {
+  return placements.map((placement) => placeShape(shape, placement));
+}
+
 /** Rasterizes `shapes`, in dp. A shape that crosses an edge continues at the opposite edge. */
 export function renderSvgTile(backgroundColor: string, shapes: readonly string[]): TilePixels {
   const offsetsDp = [-PATTERN_TILE_SIZE_DP, 0, PATTERN_TILE_SIZE_DP];

@@ -1,5 +1,6 @@
 import type { BuiltInPatternId } from '../../src/domain/builtInPatterns';
 import { renderCheckers, renderGingham, renderHoundstooth } from './designs/checks';
+import { renderCoral } from './designs/coral';
 import { renderArgyle, renderHarlequin } from './designs/diamonds';
 import { renderBlossom, renderClover, renderDaisy } from './designs/florals';
 import {
@@ -11,7 +12,9 @@ import {
   renderTriangles,
 } from './designs/geometrics';
 import { renderHearts, renderSweetheart } from './designs/hearts';
-import { renderCoral, renderLeopard, renderMarble, renderPebbles } from './designs/organics';
+import { renderLeopard } from './designs/leopard';
+import { renderMarble } from './designs/marble';
+import { renderPebbles } from './designs/pebbles';
 import { renderSvgTile } from './svgTile';
 import type { TilePixels } from './tileFile';
 

@@ -1,27 +1,29 @@
 import { createGrid } from '../points';
-import { drawPath, placeShape, renderSvgTile } from '../svgTile';
+import { renderShaderTile } from '../shaderTile';
+import { drawPath, renderSvgTile, repeatShape } from '../svgTile';
 import type { TilePixels } from '../tileFile';
 
 export function renderGingham(): TilePixels {
-  const cell = drawPath('M0 0H16V8H8V16H0Z', '#5f7fc8') + drawPath('M0 0H8V8H0Z', '#04103a');
-  return renderSvgTile(
-    '#ffffff',
-    createGrid(9, 9).map((point) => placeShape(cell, point)),
-  );
+  const stripes = drawPath('M0 0H12V6H6V12H0Z', '#2f56b0');
+  const crossing = drawPath('M0 0H6V6H0Z', '#06123f');
+  return renderSvgTile('#ffffff', repeatShape(stripes + crossing, createGrid(12, 12)));
 }
 
 export function renderHoundstooth(): TilePixels {
-  const tooth = drawPath('M0 0H4L8 -4V0L8 0H12L8 4V8H4L0 12V8L0 8H-4L0 4Z', '#0d0b0a');
-  return renderSvgTile(
-    '#fffcf5',
-    createGrid(9, 9).map((point) => placeShape(tooth, point)),
-  );
+  const tooth = drawPath('M0 -4L4 0H8L16 8H12L8 4V8H4L8 12V16L0 8V4L-4 0H0Z', '#1a1715');
+  return renderSvgTile('#fffcf5', repeatShape(tooth, createGrid(9, 9)));
 }
 
+/** A checkerboard, with each axis displaced by a sine wave along the other. */
 export function renderCheckers(): TilePixels {
-  const cell = drawPath('M0 0H8V8H0ZM8 8H16V16H8Z', '#2b1203');
-  return renderSvgTile(
-    '#fff6dc',
-    createGrid(9, 9).map((point) => placeShape(cell, point)),
+  const getSine = (positionDp: number, periodDp: number): number =>
+    Math.sin((2 * Math.PI * positionDp) / periodDp);
+  const edgeGain = 8;
+  const getStripe = (acrossDp: number, alongDp: number): number =>
+    Math.tanh(edgeGain * getSine(acrossDp + 2.6 * getSine(alongDp, 48), 16));
+
+  return renderShaderTile(
+    ({ x, y }) => (1 + getStripe(x, y) * getStripe(y, x)) / 2,
+    ['#4a2008', '#fff3d9'],
   );
 }

@@ -10,44 +10,42 @@ import {
 } from '../svgTile';
 import type { TilePixels } from '../tileFile';
 
+// Each petal and leaf starts at the origin and points up.
+const DAISY_PETAL_PATH = 'M0 0C-2.5 -3.6 -2.5 -6.8 0 -6.8C2.5 -6.8 2.5 -3.6 0 0Z';
+const BLOSSOM_PETAL_PATH = 'M0 0C-3.7 -3 -3.3 -6.3 -1 -7.6L0 -6.5L1 -7.6C3.3 -6.3 3.7 -3 0 0Z';
+const CLOVER_LEAF_PATH =
+  'M0 0.6C-1.7 -1.2 -3.9 -2.8 -3.9 -4.8C-3.9 -7.1 -1 -7.5 0 -5.9C1 -7.5 3.9 -7.1 3.9 -4.8C3.9 -2.8 1.7 -1.2 0 0.6Z';
+
 export function renderDaisy(): TilePixels {
   const random = createRandom(1);
-  const petal = drawPath('M0 0C-3.7 -3 -3 -6.9 0 -6.9C3 -6.9 3.7 -3 0 0Z', '#fffef6');
-  const flower = repeatRadially(petal, 6) + drawCircle(2, '#ffc933');
+  const flower =
+    repeatRadially(drawPath(DAISY_PETAL_PATH, '#fffef6'), 8) + drawCircle(2.3, '#ffc41f');
   const flowers = createStaggeredGrid(9, 10).map((point) =>
-    placeShape(flower, { ...point, angleDegrees: random.sampleUniform(0, 60) }),
+    placeShape(flower, { ...point, angleDegrees: random.sampleUniform(0, 360) }),
   );
-  return renderSvgTile('#03220f', flowers);
+  return renderSvgTile('#0a3d28', flowers);
 }
 
 export function renderBlossom(): TilePixels {
   const random = createRandom(2);
-  const petal = drawPath(
-    'M0 0C-4.6 -2.6 -3.8 -6.4 -1.2 -7.2L0 -6L1.2 -7.2C3.8 -6.4 4.6 -2.6 0 0Z',
-    '#42032b',
-  );
-  const flower = repeatRadially(petal, 5) + drawCircle(1.3, '#ff8fbf');
-  const radiiDp = Array.from({ length: 100 }, (_, index) => (index % 2 === 0 ? 8.8 : 6.4));
-  const flowers = packDiscs(radiiDp, random).map((disc) =>
-    placeShape(flower, {
+  const flowers = packDiscs([10, 7.8], random).map((disc) => {
+    const petal = drawPath(BLOSSOM_PETAL_PATH, random.sampleItem(['#660a48', '#96145c']));
+    return placeShape(repeatRadially(petal, 5) + drawCircle(1.3, '#ffb3d1'), {
       ...disc,
-      scale: disc.radiusDp / 8,
-      angleDegrees: random.sampleUniform(0, 72),
-    }),
-  );
-  return renderSvgTile('#fff2f7', flowers);
+      scale: disc.radiusDp / 8.8,
+      angleDegrees: random.sampleUniform(0, 360),
+    });
+  });
+  return renderSvgTile('#ffe9f2', flowers);
 }
 
 export function renderClover(): TilePixels {
   const random = createRandom(3);
-  const color = '#03300f';
-  const leaf = drawPath(
-    'M0 0C-1.5 -1.8 -3.7 -3.2 -3.7 -5.1C-3.7 -7.3 -0.9 -7.7 0 -5.9C0.9 -7.7 3.7 -7.3 3.7 -5.1C3.7 -3.2 1.5 -1.8 0 0Z',
-    color,
-  );
-  const clover = repeatRadially(leaf, 3) + drawStroke('M0 0Q-0.4 4.5 1.4 7.2', color, 1.1);
-  const clovers = createStaggeredGrid(9, 10).map((point) =>
-    placeShape(clover, { ...point, angleDegrees: random.sampleUniform(0, 360) }),
-  );
-  return renderSvgTile('#f0ffe0', clovers);
+  const clovers = packDiscs([8.4], random).map((disc) => {
+    const color = random.sampleItem(['#06401a', '#12591c']);
+    const leaves = repeatRadially(drawPath(CLOVER_LEAF_PATH, color), 3);
+    const stem = drawStroke('M0 0Q-0.4 4.5 1.4 7', color, 1.1);
+    return placeShape(leaves + stem, { ...disc, angleDegrees: random.sampleUniform(0, 360) });
+  });
+  return renderSvgTile('#f1fde2', clovers);
 }

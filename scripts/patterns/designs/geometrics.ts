@@ -1,56 +1,67 @@
 import { createGrid, createStaggeredGrid } from '../points';
 import { createRandom } from '../random';
-import { drawCircle, drawPath, drawStroke, placeShape, renderSvgTile } from '../svgTile';
+import {
+  drawCircle,
+  drawPath,
+  drawStroke,
+  placeShape,
+  renderSvgTile,
+  repeatShape,
+} from '../svgTile';
 import type { TilePixels } from '../tileFile';
 
+/** Each shape overlaps the next in its row, so antialiasing leaves no line between them. */
 export function renderChevron(): TilePixels {
-  const chevron = drawPath('M0 0L9 9L18 0V8L9 17L0 8Z', '#3a0e02');
-  return renderSvgTile(
-    '#fff5e8',
-    createGrid(8, 9).map((point) => placeShape(chevron, point)),
-  );
+  const chevrons = createGrid(10, 10).map((point) => {
+    const color = point.row % 2 === 0 ? '#6b1d00' : '#0c2430';
+    return placeShape(
+      drawPath('M0 0L7.2 7.2L14.4 0L21.6 7.2V15.4L14.4 8.2L7.2 15.4L0 8.2Z', color),
+      point,
+    );
+  });
+  return renderSvgTile('#fff7ec', chevrons);
 }
 
+/** The background color forms the left faces. */
 export function renderCubes(): TilePixels {
-  const cube =
-    drawPath('M0 0L-8 -4.8L0 -9.6L8 -4.8Z', '#f6fffb') +
-    drawPath('M0 0L8 -4.8V4.8L0 9.6Z', '#7fdcc0');
-  return renderSvgTile(
-    '#011c19',
-    createStaggeredGrid(9, 10).map((point) => placeShape(cube, point)),
-  );
+  const topFace = drawPath('M0 0L-7.2 -4L0 -8L7.2 -4Z', '#f8fffc');
+  const rightFace = drawPath('M0 0L7.2 -4V4L0 8Z', '#08574b');
+  return renderSvgTile('#011815', repeatShape(topFace + rightFace, createStaggeredGrid(10, 12)));
 }
 
 export function renderDots(): TilePixels {
-  return renderSvgTile(
-    '#060d3a',
-    createStaggeredGrid(11, 12).map((point) => placeShape(drawCircle(4.8, '#f6f8ff'), point)),
-  );
+  const dots = createStaggeredGrid(9, 18).map((point) => {
+    const dot = point.row % 2 === 0 ? drawCircle(5.2, '#fafbff') : drawCircle(3.2, '#c4d4ff');
+    return placeShape(dot, point);
+  });
+  return renderSvgTile('#0e1a66', dots);
 }
 
 export function renderScales(): TilePixels {
-  const scale =
-    drawPath('M-8 0A8 8 0 0 0 8 0A10 10 0 0 1 -8 0Z', '#ecfdff') +
-    drawStroke('M-7 2A8 8 0 0 0 7 2', '#ecfdff', 2);
-  return renderSvgTile(
-    '#01202e',
-    createStaggeredGrid(8, 14).map((point) => placeShape(scale, point)),
-  );
+  const gradient = `<radialGradient id="scale" gradientUnits="userSpaceOnUse" cx="0" cy="2" r="11">
+    <stop offset="0.3" stop-color="#01182b"/>
+    <stop offset="0.52" stop-color="#04506e"/>
+    <stop offset="0.68" stop-color="#b5f2f5"/>
+    <stop offset="0.8" stop-color="#ffffff"/>
+  </radialGradient>`;
+  const scale = drawPath('M-9 0A9 9 0 0 1 9 0A9 9 0 0 0 0 9A9 9 0 0 0 -9 0Z', 'url(#scale)');
+  return renderSvgTile('#01182b', [gradient, ...repeatShape(scale, createStaggeredGrid(8, 16))]);
 }
 
 export function renderMaze(): TilePixels {
   const random = createRandom(5);
-  const walls = createGrid(16, 16).map((point) =>
-    placeShape(drawStroke(random.sampleItem(['M0 0L9 9', 'M9 0L0 9']), '#15120a', 3.4), point),
-  );
-  return renderSvgTile('#fff6b8', walls);
+  const walls = createGrid(16, 16).map((point) => {
+    const diagonalPath = random.sampleItem(['M0 0L9 9', 'M9 0L0 9']);
+    return placeShape(drawStroke(diagonalPath, '#2b2718', 3.5), point);
+  });
+  return renderSvgTile('#ffe98a', walls);
 }
 
 export function renderTriangles(): TilePixels {
   const random = createRandom(6);
-  const triangle = drawPath('M-4.5 -4.5H4.5L-4.5 4.5Z', '#14102e');
-  const triangles = createGrid(16, 16).map((point) =>
-    placeShape(triangle, { ...point, angleDegrees: random.sampleItem([0, 90, 180, 270]) }),
-  );
-  return renderSvgTile('#f6f0ff', triangles);
+  const triangles = createStaggeredGrid(10, 12).map((point) => {
+    const color = random.sampleItem(['#17123d', '#17123d', '#4b1d94', '#07505e', '#8a1450']);
+    return placeShape(drawPath('M0 0L7.2 12H-7.2Z', color), point);
+  });
+  return renderSvgTile('#faf6ff', triangles);
 }

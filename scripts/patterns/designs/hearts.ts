@@ -10,19 +10,18 @@ const HEART_PATH =
 export function renderHearts(): TilePixels {
   const hearts = createStaggeredGrid(10, 12).map((point) => {
     const isEvenRow = point.row % 2 === 0;
-    const heart = drawPath(HEART_PATH, isEvenRow ? '#fff8f6' : '#ffdde3');
+    const heart = drawPath(HEART_PATH, isEvenRow ? '#fff8f6' : '#ffcfdb');
     return placeShape(heart, { ...point, scale: 1.15, angleDegrees: isEvenRow ? -14 : 14 });
   });
-  return renderSvgTile('#400210', hearts);
+  return renderSvgTile('#5a0620', hearts);
 }
 
 export function renderSweetheart(): TilePixels {
   const random = createRandom(4);
-  const radiiDp = Array.from({ length: 130 }, (_, index) => (index % 2 === 0 ? 7.8 : 5.4));
-  const hearts = packDiscs(radiiDp, random).map((disc) =>
-    placeShape(drawPath(HEART_PATH, random.sampleItem(['#6e0014', '#3d0010'])), {
+  const hearts = packDiscs([8.4, 6], random).map((disc) =>
+    placeShape(drawPath(HEART_PATH, random.sampleItem(['#bd0528', '#85021c'])), {
       ...disc,
-      scale: disc.radiusDp / 6,
+      scale: disc.radiusDp / 6.2,
       angleDegrees: random.sampleUniform(-45, 45),
     }),
   );

@@ -1,0 +1,18 @@
+import { createBandPassNoise } from '../bandPassNoise';
+import { createRandom } from '../random';
+import { renderShaderTile } from '../shaderTile';
+import type { TilePixels } from '../tileFile';
+
+const RAMP_COLORS = ['#7d0c1c', '#d13a38', '#ff8466', '#ffc6a8', '#fffaf2'];
+
+/**
+ * The rounded ridges of brain coral. They have no edges, so they leave the fine strokes of text
+ * unmasked, and the owner can read through a higher strength than with any other tile.
+ */
+export function renderCoral(): TilePixels {
+  const sampleRidges = createBandPassNoise(
+    { periodDp: 10, sigmaOctaves: 0.3, saturationPassCount: 10 },
+    createRandom(9),
+  );
+  return renderShaderTile((point) => 0.5 + 0.42 * sampleRidges(point), RAMP_COLORS);
+}
