@@ -3,7 +3,7 @@ import { createRandom } from '../random';
 import { renderShaderTile } from '../shaderTile';
 import type { TilePixels } from '../tileFile';
 
-const RAMP_COLORS = ['#7d0c1c', '#d13a38', '#ff8466', '#ffc6a8', '#fffaf2'];
+const RAMP_COLORS = ['#2e1065', '#8f3580', '#f5736e', '#ffc29c', '#fffbe8'];
 
 /**
  * The rounded ridges of brain coral. They have no edges, so they leave the fine strokes of text
@@ -11,8 +11,8 @@ const RAMP_COLORS = ['#7d0c1c', '#d13a38', '#ff8466', '#ffc6a8', '#fffaf2'];
  */
 export function renderCoral(): TilePixels {
   const sampleRidges = createBandPassNoise(
-    { periodDp: 10, sigmaOctaves: 0.3, saturationPassCount: 10 },
+    { periodDp: 10.3, sigmaOctaves: 0.3, saturationPassCount: 10 },
     createRandom(9),
   );
-  return renderShaderTile((point) => 0.5 + 0.42 * sampleRidges(point), RAMP_COLORS);
+  return renderShaderTile((point) => 0.5 + 0.38 * sampleRidges(point), RAMP_COLORS);
 }

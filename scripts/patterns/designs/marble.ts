@@ -5,8 +5,8 @@ import { renderShaderTile } from '../shaderTile';
 import type { TilePixels } from '../tileFile';
 
 const WARP_AMPLITUDE_DP = 1.4;
-const THRESHOLD_GAIN = 1.4;
-const MEAN_RAMP_POSITION = 0.45;
+const THRESHOLD_GAIN = 1.2;
+const MEAN_RAMP_POSITION = 0.42;
 
 /** Band-pass noise through a soft threshold. A slow displacement makes the veins flow. */
 export function renderMarble(): TilePixels {
