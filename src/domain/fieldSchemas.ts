@@ -22,6 +22,14 @@ export function addObjectDefault<Value>(schema: z.ZodMiniType<Value>): z.ZodMini
   return z.catch(schema, () => schema.parse({}));
 }
 
+/** Keeps the items that `itemSchema` accepts. A value that is not an array becomes an empty one. */
+export function createListSchema<Item>(itemSchema: z.ZodMiniType<Item>): z.ZodMiniType<Item[]> {
+  const keepValidItems = (items: unknown[]): Item[] =>
+    items.flatMap((item) => itemSchema.safeParse(item).data ?? []);
+  return z.catch(z.pipe(z.array(z.unknown()), z.transform(keepValidItems)), []);
+}
+
 export const idSchema = z.string().check(z.minLength(1));
+export const timestampSchema = z.number().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
 export const createdAtSchema = z.catch(z.number(), 0);
-export const packageNamesSchema = z.catch(z.array(z.string()), []);
+export const packageNamesSchema = createListSchema(z.string());

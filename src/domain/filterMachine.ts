@@ -11,7 +11,7 @@ import {
 
 export type FilterTrigger =
   | 'toggledOn'
-  /** A toggle that found the filter not running in this process. */
+  /** A tile or widget tap that found the filter not running in this process. */
   | 'toggledOnAtColdStart'
   | 'toggledOff'
   | 'pauseRequested'
@@ -113,7 +113,7 @@ const filterMachine = machineSetup.createMachine({
       on: {
         toggledOn: turnOnManually,
         toggledOnAtColdStart: turnOnManually,
-        toggledOff: { actions: 'endPause' },
+        toggledOff: { actions: ['endPause', 'clearScreenOff'] },
         scheduleEntered: {
           guard: and(['hasPermission', not('isPerAppActive')]),
           ...turnOnBy('schedule'),

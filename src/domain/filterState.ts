@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { timestampSchema } from './fieldSchemas';
 import { MS_PER_MINUTE, MS_PER_SECOND } from './time';
 
 export const PAUSE_DURATION_MS = 5 * MS_PER_MINUTE;
@@ -19,11 +20,11 @@ export const filterStateSchema = z.object({
     'permission',
     'failure',
   ]),
-  onSinceMs: z.nullable(z.number()),
+  onSinceMs: z.nullable(timestampSchema),
   /** Survives an automatic off, so that an automatic on continues the pause. */
-  pausedUntilMs: z.nullable(z.number()),
+  pausedUntilMs: z.nullable(timestampSchema),
   /** When an unconfirmed strength is replaced by the last confirmed one. */
-  confirmationDeadlineMs: z.nullable(z.number()),
+  confirmationDeadlineMs: z.nullable(timestampSchema),
   /** True from the screen-off that turned the filter off until the next screen-on or turn-on. */
   wasTurnedOffByScreen: z.boolean(),
   /** True from a reboot until the first turn-on. */
@@ -46,6 +47,11 @@ export const INITIAL_FILTER_STATE: FilterState = {
 
 export function isOnOrPeeking({ status }: FilterState): boolean {
   return status === 'on' || status === 'peek';
+}
+
+/** Also true when the filter was turned off and on again between the two states. */
+export function wasTurnedOn(previous: FilterState, filter: FilterState): boolean {
+  return (filter.onSinceMs ?? -Infinity) > (previous.onSinceMs ?? -Infinity);
 }
 
 export function getAutoOffAtMs({ onSinceMs }: FilterState, autoOffMinutes: number): number | null {

@@ -1,12 +1,17 @@
 import { stepFilter, type FilterTrigger } from './filterMachine';
 import { getAutoOffAtMs, limitTimers, type FilterState } from './filterState';
 import { isAnyAppVisible } from './foregroundApps';
-import { getSchedulePosition, type Schedule, type SchedulePosition } from './schedule';
+import {
+  getSchedulePosition,
+  HORIZON_DAYS,
+  type Schedule,
+  type SchedulePosition,
+} from './schedule';
 import { isPerAppActive, type Automation } from './settings';
 import { findEarliestMs, MS_PER_DAY } from './time';
 
 /** Schedules repeat weekly, so older boundaries cannot affect the present status. */
-const MAX_REPLAY_DURATION_MS = 8 * MS_PER_DAY;
+const MAX_REPLAY_DURATION_MS = HORIZON_DAYS * MS_PER_DAY;
 
 /** A position that holds from `evaluatedAtMs` until its next boundary or start. */
 export interface ScheduleCursor extends SchedulePosition {

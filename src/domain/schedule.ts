@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
 
-import { createFlagSchema, idSchema } from './fieldSchemas';
+import { createFlagSchema, createListSchema, idSchema } from './fieldSchemas';
 import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, parseTimeOfDay } from './time';
 import { createWallClock } from './wallClock';
 
 export const MAX_SCHEDULE_COUNT = 50;
 
 /** Two weeks and a day: daylight saving can skip one occurrence of a weekly schedule. */
-const HORIZON_DAYS = 15;
+export const HORIZON_DAYS = 15;
 /** An occurrence lasts at most a day, plus a daylight-saving shift. */
 const MARGIN_DAYS = 2;
 /** 1970-01-01 was a Thursday. */
@@ -18,7 +18,7 @@ const timeOfDaySchema = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 export const scheduleSchema = z.object({
   id: idSchema,
   /** The days on which the schedule starts. 0 is Sunday. */
-  weekdays: z.array(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1)),
+  weekdays: createListSchema(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1)),
   startTime: timeOfDaySchema,
   endTime: timeOfDaySchema,
   isEnabled: createFlagSchema(false),
@@ -45,7 +45,7 @@ export function isWithinSchedules(schedules: Schedule[], nowMs: number, timeZone
   return getSchedulePosition(schedules, nowMs, timeZone).isWithin;
 }
 
-/** Returns a time later than `nowMs`, or null when the union of `schedules` has no boundary. */
+/** Returns a time later than `nowMs`, or null when no boundary falls within `HORIZON_DAYS`. */
 export function findNextScheduleBoundaryMs(
   schedules: Schedule[],
   nowMs: number,

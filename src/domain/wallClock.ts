@@ -1,4 +1,7 @@
-import { getZone, MS_PER_MINUTE } from './time';
+import { getZone, MS_PER_DAY, MS_PER_MINUTE } from './time';
+
+/** No zone changes its offset twice within this time. */
+const SAMPLE_INTERVAL_MS = 6 * MS_PER_DAY;
 
 /** A wall-clock time is a local date and time, encoded as the epoch time of the same UTC fields. */
 export interface WallClock {
@@ -7,29 +10,38 @@ export interface WallClock {
   convertToEpochMs(wallClockMs: number): number;
 }
 
+interface OffsetChange {
+  epochMs: number;
+  /** The first wall-clock time after the skipped or repeated ones. */
+  wallClockMs: number;
+  offsetMs: number;
+}
+
 /**
- * Creates a converter for a period in which the offset changes at most once. A zone lookup is slow
- * on Hermes, so this makes two, and about fifteen more to locate a change.
+ * Creates a converter for the period from `startMs` to `endMs`. A zone lookup is slow on Hermes, so
+ * this makes one for each sample interval, and about fourteen more to locate a change.
  */
 export function createWallClock(timeZone: string, startMs: number, endMs: number): WallClock {
   const zone = getZone(timeZone);
   const getOffsetMs = (epochMs: number): number => Math.round(zone.offset(epochMs)) * MS_PER_MINUTE;
   const initialOffsetMs = getOffsetMs(startMs);
-  const finalOffsetMs = getOffsetMs(endMs);
-  const transitionMs =
-    initialOffsetMs === finalOffsetMs
-      ? Infinity
-      : findFirstMinuteMs(startMs, endMs, (epochMs) => getOffsetMs(epochMs) !== initialOffsetMs);
+  const changes: OffsetChange[] = [];
+  for (let sampleMs = startMs; sampleMs < endMs; sampleMs += SAMPLE_INTERVAL_MS) {
+    const nextSampleMs = sampleMs + SAMPLE_INTERVAL_MS;
+    const previousOffsetMs = changes[0]?.offsetMs ?? initialOffsetMs;
+    const offsetMs = getOffsetMs(nextSampleMs);
+    if (offsetMs === previousOffsetMs) continue;
+    const epochMs = findFirstMinuteMs(sampleMs, nextSampleMs, (ms) => getOffsetMs(ms) === offsetMs);
+    const wallClockMs = epochMs + Math.max(previousOffsetMs, offsetMs);
+    // The latest change comes first.
+    changes.unshift({ epochMs, wallClockMs, offsetMs });
+  }
 
+  const findOffsetMs = (timeScale: 'epochMs' | 'wallClockMs', timeMs: number): number =>
+    changes.find((change) => change[timeScale] <= timeMs)?.offsetMs ?? initialOffsetMs;
   return {
-    convertToWallClockMs: (epochMs) =>
-      epochMs + (epochMs < transitionMs ? initialOffsetMs : finalOffsetMs),
-    convertToEpochMs(wallClockMs) {
-      const withInitialOffsetMs = wallClockMs - initialOffsetMs;
-      const withFinalOffsetMs = wallClockMs - finalOffsetMs;
-      const isAfterTransition = Math.min(withInitialOffsetMs, withFinalOffsetMs) >= transitionMs;
-      return isAfterTransition ? withFinalOffsetMs : withInitialOffsetMs;
-    },
+    convertToWallClockMs: (epochMs) => epochMs + findOffsetMs('epochMs', epochMs),
+    convertToEpochMs: (wallClockMs) => wallClockMs - findOffsetMs('wallClockMs', wallClockMs),
   };
 }
 

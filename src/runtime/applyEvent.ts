@@ -16,8 +16,10 @@ export function applyEvent(state: RuntimeState, event: RuntimeEvent): RuntimeSta
     case 'powerButtonPressed':
       return applyToggle(state, event.isOn ? 'toggledOn' : 'toggledOff');
     case 'toggleRequested': {
-      const onTrigger = event.isBeforeFirstState ? 'toggledOnAtColdStart' : 'toggledOn';
-      const isNotificationRetained = !event.isOn && event.source === 'notification';
+      const isFromNotification = event.source === 'notification';
+      const onTrigger =
+        event.isBeforeFirstState && !isFromNotification ? 'toggledOnAtColdStart' : 'toggledOn';
+      const isNotificationRetained = !event.isOn && isFromNotification;
       return applyToggle(
         { ...state, isNotificationRetained },
         event.isOn ? onTrigger : 'toggledOff',

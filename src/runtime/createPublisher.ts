@@ -50,10 +50,13 @@ export function createPublisher(
     storeFilter(toStoredFilter(state));
     if (appliedState !== undefined && dequal(nativeState, appliedState)) return appliedState;
 
+    const previousStatus = appliedState?.toggleControl.status;
+    // If `applyState` throws, what Kotlin holds is unknown, so the next state must be sent.
+    appliedState = undefined;
     overlay.applyState(nativeState);
-    const { status } = nativeState.toggleControl;
-    if (status !== appliedState?.toggleControl.status) crashReporter.recordStatusChange(status);
     appliedState = nativeState;
+    const { status } = nativeState.toggleControl;
+    if (status !== previousStatus) crashReporter.recordStatusChange(status);
     return nativeState;
   }
 

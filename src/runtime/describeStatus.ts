@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getAutoOffAtMs } from '../domain/filterState';
 import { isPerAppActive } from '../domain/settings';
-import { findEarliestMs } from '../domain/time';
+import { findEarliestMs, MS_PER_DAY } from '../domain/time';
 import { formatUpcomingTime } from '../i18n/formatTime';
 import { getTimeFormat } from '../i18n/language';
 import type { RuntimeState } from './runtimeState';
@@ -25,13 +25,17 @@ export function describeStatus(state: RuntimeState, t: TFunction): string {
 function describeOn(state: RuntimeState, t: TFunction): string {
   if (state.settings.strength.percent === 0) return t('status.nothingHidden');
   if (isExcludedAppVisible(state)) return t('status.excludedApp');
-  const { cause } = state.filter;
-  const isAutomatic = cause === 'schedule' || cause === 'screen' || cause === 'app';
-  const reason = t(`status.onBy.${isAutomatic ? cause : 'manual'}`);
+  const reason = describeOnCause(state, t);
   const offAtMs = findOffAtMs(state);
   return offAtMs === null
     ? reason
     : t('status.until', { reason, time: formatTime(state, offAtMs) });
+}
+
+function describeOnCause({ filter: { cause }, settings }: RuntimeState, t: TFunction): string {
+  if (cause === 'app' && !isPerAppActive(settings.automation)) return t('status.stillOn');
+  const isAutomatic = cause === 'schedule' || cause === 'screen' || cause === 'app';
+  return t(`status.onBy.${isAutomatic ? cause : 'manual'}`);
 }
 
 function describePaused(state: RuntimeState, t: TFunction): string {
@@ -52,9 +56,14 @@ function describeOff(state: RuntimeState, t: TFunction): string {
       ? t('status.untilNextApp', { reason: t(`status.offBy.${cause}`) })
       : t('status.waitingForChosenApp');
   }
-  if (isHeldOffAfterBoot && automation.turnsOnWithScreen) return t('status.screenRuleWaits');
 
   const reason = t(`status.offBy.${cause}`);
+  if (automation.turnsOnWithScreen) {
+    if (isHeldOffAfterBoot) return t('status.screenRuleWaits');
+    return cause === 'initial'
+      ? t('status.turnsOnWithScreen')
+      : t('status.offUntilScreenOn', { reason });
+  }
   const onAtMs = findScheduledOnAtMs(state);
   if (onAtMs === null) return reason;
   const time = formatTime(state, onAtMs);
@@ -77,7 +86,15 @@ function findScheduledOnAtMs(state: RuntimeState): number | null {
   return state.filter.isHeldOffAfterBoot ? nextStartMs : nextEntryMs;
 }
 
+let latestFormattedTime = { key: '', text: '' };
+
+/** Intl is slow on Hermes, and each frame of a drag asks for the same text. */
 function formatTime(state: RuntimeState, timeMs: number): string {
   const timeFormat = getTimeFormat(state.settings.preferences.language, state.locale);
-  return formatUpcomingTime(timeMs, state.nowMs, timeFormat);
+  const remainingDayCount = Math.floor((timeMs - state.nowMs) / MS_PER_DAY);
+  const key = JSON.stringify([timeMs, remainingDayCount, timeFormat]);
+  if (key !== latestFormattedTime.key) {
+    latestFormattedTime = { key, text: formatUpcomingTime(timeMs, state.nowMs, timeFormat) };
+  }
+  return latestFormattedTime.text;
 }

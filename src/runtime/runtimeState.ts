@@ -89,9 +89,12 @@ export function restoreState(
     return { ...createInitialState(inputs), filter };
   }
 
+  // The first step replays the time since `lastEvaluatedAtMs` under the conditions of that time.
   const locale = { ...inputs.locale, timeZone: stored.timeZone };
+  const permissions = { ...inputs.device.permissions, overlay: stored.hasOverlayPermission };
+  const device = { ...inputs.device, permissions };
   return {
-    ...createInitialState({ ...inputs, nowMs: stored.lastEvaluatedAtMs, locale }),
+    ...createInitialState({ ...inputs, nowMs: stored.lastEvaluatedAtMs, locale, device }),
     filter: stored.filter,
     isNotificationRetained: stored.isNotificationRetained,
   };
@@ -105,8 +108,19 @@ export function createFailedState(state: RuntimeState, nowMs: number): RuntimeSt
     cause: 'failure',
     onSinceMs: null,
     pausedUntilMs: null,
+    wasTurnedOffByScreen: false,
   };
-  return { ...state, nowMs, filter, previewMode: 'none' };
+  const scheduleCursor = skipPassedBoundaries(state, nowMs);
+  return { ...state, nowMs, filter, scheduleCursor, previewMode: 'none' };
+}
+
+/** Keeps the next schedule alarm armed after a failure, unless the schedules are what throws. */
+function skipPassedBoundaries(state: RuntimeState, nowMs: number): ScheduleCursor {
+  try {
+    return createScheduleCursor(state.settings.schedules, nowMs, state.scheduleCursor.timeZone);
+  } catch {
+    return state.scheduleCursor;
+  }
 }
 
 export function toStoredFilter(state: RuntimeState): StoredFilter {
@@ -116,6 +130,7 @@ export function toStoredFilter(state: RuntimeState): StoredFilter {
     bootCount: state.device.bootCount,
     lastEvaluatedAtMs: state.scheduleCursor.evaluatedAtMs,
     timeZone: state.scheduleCursor.timeZone,
+    hasOverlayPermission: state.device.permissions.overlay,
     isNotificationRetained: state.isNotificationRetained,
   };
 }

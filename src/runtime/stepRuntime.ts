@@ -1,9 +1,10 @@
+import { wasTurnedOn } from '../domain/filterState';
 import { getTurnOnStrength } from '../domain/strength';
 import { applyEvent } from './applyEvent';
 import { applyInputs } from './applyInputs';
 import { changeSettings } from './changeSettings';
 import type { RuntimeEvent, RuntimeInputs, RuntimeState } from './runtimeState';
-import { needsForegroundApps } from './selectors';
+import { isOverlayRequested, needsForegroundApps } from './selectors';
 import { expireStrengthConfirmation, updateStrengthConfirmation } from './strengthConfirmation';
 import { updateTilt } from './updateTilt';
 
@@ -15,16 +16,14 @@ export function stepRuntime(
 ): RuntimeState {
   let state = expireStrengthConfirmation(applyInputs(previous, inputs));
   state = applyEvent(state, event);
-  if (wasTurnedOn(previous, state)) state = applyTurnOn(state);
+  if (wasTurnedOn(previous.filter, state.filter)) state = applyTurnOn(state);
   if (!needsForegroundApps(state)) {
     state = { ...state, visiblePackageNames: null, isNextForegroundReportPassive: false };
   }
+  // A handle that is removed during a drag may never report its release.
+  if (!isOverlayRequested(state)) state = { ...state, draggedClearRegion: null };
   state = updateTilt(previous, state, event);
   return updateStrengthConfirmation(previous, state, event);
-}
-
-function wasTurnedOn(previous: RuntimeState, state: RuntimeState): boolean {
-  return (state.filter.onSinceMs ?? -Infinity) > (previous.filter.onSinceMs ?? -Infinity);
 }
 
 function applyTurnOn(turnedOn: RuntimeState): RuntimeState {

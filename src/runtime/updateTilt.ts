@@ -1,4 +1,4 @@
-import { isOnOrPeeking } from '../domain/filterState';
+import { isOnOrPeeking, wasTurnedOn } from '../domain/filterState';
 import { SETTLING_TILT_STATE, STARTING_TILT_STATE, stepTilt } from '../domain/tilt';
 import type { RuntimeEvent, RuntimeState } from './runtimeState';
 import { isScreenInUse, needsTilt } from './selectors';
@@ -14,11 +14,10 @@ export function updateTilt(
     return { ...state, tilt: SETTLING_TILT_STATE, inclinationDegrees: null };
   }
 
+  const wasResumed = previous.filter.status === 'paused' && isOnOrPeeking(state.filter);
   let { tilt } = state;
   if (event.type === 'screenTurnedOn') tilt = SETTLING_TILT_STATE;
-  else if (isOnOrPeeking(state.filter) && !isOnOrPeeking(previous.filter)) {
-    tilt = STARTING_TILT_STATE;
-  }
+  else if (wasResumed || wasTurnedOn(previous.filter, state.filter)) tilt = STARTING_TILT_STATE;
 
   const { inclinationDegrees, nowMs } = state;
   if (inclinationDegrees === null) return { ...state, tilt };

@@ -1,4 +1,5 @@
-import type * as z from 'zod/mini';
+import { dequal } from 'dequal/lite';
+import * as z from 'zod/mini';
 
 import { customPatternSchema } from '../domain/customPattern';
 import { presetSchema } from '../domain/preset';
@@ -16,6 +17,7 @@ import { DAMAGED_KEY_PREFIX, readRecord, writeRecord } from './recordStorage';
 
 export const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
+const formatVersionSchema = z.literal(FORMAT_VERSION);
 
 type CollectionName = keyof SettingsCollections;
 const COLLECTION_NAMES: CollectionName[] = ['presets', 'customPatterns', 'schedules'];
@@ -35,7 +37,7 @@ export function readSettings(store: KeyValueStore): Settings {
   };
 }
 
-/** Writes the records and the collection items whose identity differs from `storedSettings`. */
+/** Writes the records and the collection items that differ from `storedSettings`. */
 export function writeSettings(
   store: KeyValueStore,
   settings: Settings,
@@ -43,13 +45,13 @@ export function writeSettings(
 ): void {
   writeFormatVersion(store);
   for (const name of RECORD_NAMES) {
-    if (settings[name] !== storedSettings[name]) writeRecord(store, name, settings[name]);
+    if (!dequal(settings[name], storedSettings[name])) writeRecord(store, name, settings[name]);
   }
   for (const name of COLLECTION_NAMES) {
     if (settings[name] === storedSettings[name]) continue;
     const storedItems = new Map(storedSettings[name].map((item) => [item.id, item]));
     for (const item of settings[name]) {
-      if (storedItems.get(item.id) !== item) writeRecord(store, `${name}/${item.id}`, item);
+      if (!dequal(storedItems.get(item.id), item)) writeRecord(store, `${name}/${item.id}`, item);
       storedItems.delete(item.id);
     }
     for (const removedId of storedItems.keys()) store.remove(`${name}/${removedId}`);
@@ -63,8 +65,9 @@ export function deleteSettings(store: KeyValueStore): void {
   }
 }
 
+/** Writes the version if it is absent or damaged. */
 export function writeFormatVersion(store: KeyValueStore): void {
-  if (store.getString(FORMAT_VERSION_KEY) === undefined) {
+  if (readRecord(store, FORMAT_VERSION_KEY, formatVersionSchema) === undefined) {
     writeRecord(store, FORMAT_VERSION_KEY, FORMAT_VERSION);
   }
 }
@@ -81,13 +84,18 @@ export function compareByStartTime(first: Schedule, second: Schedule): number {
 }
 
 /** Each item has its own key, so a damaged item cannot take the others with it. */
-function readCollection<Item>(
+function readCollection<Item extends { id: string }>(
   store: KeyValueStore,
   name: CollectionName,
   schema: z.ZodMiniType<Item>,
 ): Item[] {
+  const keyPrefix = `${name}/`;
   return store
     .getAllKeys()
-    .filter((key) => key.startsWith(`${name}/`))
-    .flatMap((key) => readRecord(store, key, schema) ?? []);
+    .filter((key) => key.startsWith(keyPrefix))
+    .flatMap((key) => {
+      const item = readRecord(store, key, schema);
+      // The key decides the id, because an update or a deletion finds the record by it.
+      return item === undefined ? [] : { ...item, id: key.slice(keyPrefix.length) };
+    });
 }

@@ -48,6 +48,8 @@ export function createSettingsStore(keyValueStore: KeyValueStore): SettingsStore
       storedSettings = settings;
     } catch {
       hasUnsavedChanges = true;
+      // Some keys may have been written or removed before the failure.
+      storedSettings = readSettings(keyValueStore);
     }
     setState({ committed: settings, current: applyDraft(settings), hasUnsavedChanges });
   }
