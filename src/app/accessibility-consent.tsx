@@ -1,0 +1,1 @@
+export { AccessibilityConsentScreen as default } from '../features/controls/AccessibilityConsentScreen';

@@ -1,0 +1,1 @@
+export { ChosenAppsScreen as default } from '../features/automation/AppPickerScreen';

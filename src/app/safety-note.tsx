@@ -1,0 +1,1 @@
+export { SafetyNoteScreen as default } from '../features/settings/SafetyNoteScreen';

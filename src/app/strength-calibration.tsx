@@ -1,0 +1,1 @@
+export { StrengthCalibrationScreen as default } from '../features/appearance/StrengthCalibrationScreen';

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BuiltInPatternId } from '../../domain/builtInPatterns';
+import { SPACING } from '../../theme/tokens';
+import { Button, type Action } from '../inputs/Button';
+import { PatternFan } from '../patterns/PatternFan';
+import { Text } from '../Text';
+
+interface EmptyStateProps {
+  patternIds: [left: BuiltInPatternId, center: BuiltInPatternId, right: BuiltInPatternId];
+  title: string;
+  text: string;
+  action: Action;
+}
+
+/** For a list that is empty, has no match or failed to load. */
+export function EmptyState({ patternIds, title, text, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.emptyState}>
+      <PatternFan patternIds={patternIds} cardWidth={60} />
+      <View style={styles.texts}>
+        <Text variant="titleLarge" role="heading" isCentered>
+          {title}
+        </Text>
+        <Text variant="bodyMedium" color="onSurfaceVariant" isCentered>
+          {text}
+        </Text>
+      </View>
+      <Button variant="tonal" {...action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.sm,
+  },
+  texts: { gap: SPACING.xs, maxWidth: 320 },
+});

@@ -1,0 +1,95 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Icon, type IconName } from '../../components/Icon';
+import { useLayoutSize } from '../../components/layout/useLayoutSize';
+import { Text } from '../../components/Text';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { PatternsIllustration, PhonesIllustration, PowerIllustration } from './illustrations';
+
+export const CARD_NAMES = ['permission', 'power', 'appearance'] as const;
+type CardName = (typeof CARD_NAMES)[number];
+
+const CARDS = {
+  permission: { Illustration: PhonesIllustration, noteIcon: 'lock-outline' },
+  power: { Illustration: PowerIllustration, noteIcon: 'keyboard-outline' },
+  appearance: { Illustration: PatternsIllustration, noteIcon: 'feather' },
+} satisfies Record<CardName, { Illustration: unknown; noteIcon: IconName }>;
+
+interface OnboardingCardsProps {
+  cardIndex: number;
+  onSwipe(cardIndex: number): void;
+}
+
+export function OnboardingCards({ cardIndex, onSwipe }: OnboardingCardsProps): ReactNode {
+  const pagerRef = useRef<ScrollView>(null);
+  const [{ width, height }, onLayout] = useLayoutSize();
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    pagerRef.current?.scrollTo({ x: cardIndex * width, animated: !isMotionReduced });
+  }, [cardIndex, width, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={pagerRef}
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      onLayout={onLayout}
+      onMomentumScrollEnd={({ nativeEvent }) =>
+        onSwipe(Math.round(nativeEvent.contentOffset.x / width))
+      }
+      style={styles.pager}
+    >
+      {CARD_NAMES.map((name, index) => (
+        <View key={name} aria-hidden={index !== cardIndex} style={{ width, height }}>
+          <Card name={name} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+function Card({ name }: { name: CardName }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [size, onLayout] = useLayoutSize();
+  const { Illustration, noteIcon } = CARDS[name];
+  return (
+    <ScrollView contentContainerStyle={styles.card}>
+      <View
+        aria-hidden
+        onLayout={onLayout}
+        style={[styles.picture, { backgroundColor: colors.secondaryContainer }]}
+      >
+        <Illustration size={size} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="headlineMedium" role="heading" maxFontSizeMultiplier={1.5}>
+          {t(`onboarding.${name}.title`)}
+        </Text>
+        <Text variant="bodyLarge" color="onSurfaceVariant">
+          {t(`onboarding.${name}.text`)}
+        </Text>
+        <View style={styles.note}>
+          <Icon name={noteIcon} color="primary" size={20} />
+          <Text variant="bodyMedium" color="onSurfaceVariant" style={styles.noteText}>
+            {t(`onboarding.${name}.note`)}
+          </Text>
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+  card: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  picture: { flex: 1, minHeight: 140, borderRadius: RADIUS.xxl, overflow: 'hidden' },
+  texts: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  note: { flexDirection: 'row', gap: SPACING.sm },
+  noteText: { flex: 1 },
+});
