@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { useEffect, type ReactElement } from 'react';
+
+import type * as AppRootModule from './src/AppRoot';
+import { startFilterRuntime } from './src/runtime/startFilterRuntime';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
+
+// This file also runs without an activity, when the tile, the widget or an alarm starts the process.
+const services = createDeviceServices();
+const runtime = startFilterRuntime(services);
+
+function Root(): ReactElement {
+  // A process that was killed in the pattern editor left its copies of the image behind.
+  useEffect(() => {
+    services.imagePicker.deleteTemporaryFiles().catch(services.crashReporter.captureException);
+  }, []);
+
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a background start evaluates no UI module
+  const { AppRoot } = require('./src/AppRoot') as typeof AppRootModule;
+  return <AppRoot services={services} runtime={runtime} />;
+}
+
+registerRootComponent(Root);
