@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { en } from './en';
+import { CATALOGS } from './catalog';
+import type { en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +15,9 @@ declare module 'i18next' {
 export function createI18n(): I18n {
   const i18n = createInstance();
   void i18n.init({
-    resources: { en: { translation: en } },
+    resources: Object.fromEntries(
+      Object.entries(CATALOGS).map(([language, translation]) => [language, { translation }]),
+    ),
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
