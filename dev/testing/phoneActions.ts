@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { SettingsChange } from '../../src/domain/settings';
 import { MS_PER_MINUTE, serializeTimeOfDay } from '../../src/domain/time';

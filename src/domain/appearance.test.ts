@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { appearanceSchema, COLOR_MODES } from './appearance';
 import { COVERAGE_AREAS, getCoveredRectangles } from './coverage';

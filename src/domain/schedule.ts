@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { createFlagSchema, createListSchema, idSchema } from './fieldSchemas';
+import { memoizeLatest } from './memoizeLatest';
 import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, parseTimeOfDay } from './time';
 import { createWallClock } from './wallClock';
 
@@ -8,8 +9,8 @@ export const MAX_SCHEDULE_COUNT = 50;
 
 /** Two weeks and a day: daylight saving can skip one occurrence of a weekly schedule. */
 export const HORIZON_DAYS = 15;
-/** An occurrence lasts at most a day, plus a daylight-saving shift. */
-const MARGIN_DAYS = 2;
+/** Covers a zone's offset from UTC, an occurrence of a whole day and a daylight-saving shift. */
+const MARGIN_DAYS = 3;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 
@@ -41,6 +42,9 @@ interface Occurrence {
   endMs: number;
 }
 
+/** Each boundary of one day needs the same list, whose zone lookups are slow on Hermes. */
+const listOccurrencesWithCache = memoizeLatest(listOccurrences);
+
 export function isWithinSchedules(schedules: Schedule[], nowMs: number, timeZone: string): boolean {
   return getSchedulePosition(schedules, nowMs, timeZone).isWithin;
 }
@@ -59,13 +63,14 @@ export function getSchedulePosition(
   nowMs: number,
   timeZone: string,
 ): SchedulePosition {
-  const occurrences = listOccurrences(schedules, nowMs, timeZone);
+  const occurrences = listOccurrencesWithCache(schedules, Math.floor(nowMs / MS_PER_DAY), timeZone);
   const findStartAfterMs = (timeMs: number): number | null =>
     occurrences.find(({ startMs }) => startMs > timeMs)?.startMs ?? null;
 
   let coveredUntilMs = nowMs;
   for (const { startMs, endMs } of occurrences) {
-    if (startMs <= coveredUntilMs) coveredUntilMs = Math.max(coveredUntilMs, endMs);
+    if (startMs > coveredUntilMs) break;
+    coveredUntilMs = Math.max(coveredUntilMs, endMs);
   }
   const isWithin = coveredUntilMs > nowMs;
   const hasEnd = coveredUntilMs <= nowMs + HORIZON_DAYS * MS_PER_DAY;
@@ -85,25 +90,26 @@ export function getDurationMinutes(schedule: Pick<Schedule, 'startTime' | 'endTi
   return differenceMinutes > 0 ? differenceMinutes : differenceMinutes + MINUTES_PER_DAY;
 }
 
-/** Lists the occurrences of the enabled schedules around `nowMs`, sorted by start. */
-function listOccurrences(schedules: Schedule[], nowMs: number, timeZone: string): Occurrence[] {
+/** Lists the occurrences of the enabled schedules around a UTC day, sorted by start. */
+function listOccurrences(schedules: Schedule[], epochDay: number, timeZone: string): Occurrence[] {
   const enabledSchedules = schedules.filter(({ isEnabled }) => isEnabled);
   if (enabledSchedules.length === 0) return [];
 
-  const wallClock = createWallClock(
+  const firstDay = epochDay - MARGIN_DAYS;
+  const lastDay = epochDay + HORIZON_DAYS + MARGIN_DAYS;
+  const { convertToEpochMs } = createWallClock(
     timeZone,
-    nowMs - 2 * MARGIN_DAYS * MS_PER_DAY,
-    nowMs + (HORIZON_DAYS + 2 * MARGIN_DAYS) * MS_PER_DAY,
+    (firstDay - 1) * MS_PER_DAY,
+    (lastDay + 2) * MS_PER_DAY,
   );
-  const today = Math.floor(wallClock.convertToWallClockMs(nowMs) / MS_PER_DAY);
   const occurrences: Occurrence[] = [];
   for (const schedule of enabledSchedules) {
     const startOffsetMs = parseTimeOfDay(schedule.startTime) * MS_PER_MINUTE;
     const endOffsetMs = startOffsetMs + getDurationMinutes(schedule) * MS_PER_MINUTE;
-    for (let day = today - MARGIN_DAYS; day <= today + HORIZON_DAYS + MARGIN_DAYS; day++) {
+    for (let day = firstDay; day <= lastDay; day++) {
       if (!schedule.weekdays.includes((day + EPOCH_WEEKDAY) % 7)) continue;
-      const startMs = wallClock.convertToEpochMs(day * MS_PER_DAY + startOffsetMs);
-      const endMs = wallClock.convertToEpochMs(day * MS_PER_DAY + endOffsetMs);
+      const startMs = convertToEpochMs(day * MS_PER_DAY + startOffsetMs);
+      const endMs = convertToEpochMs(day * MS_PER_DAY + endOffsetMs);
       if (startMs < endMs) occurrences.push({ startMs, endMs });
     }
   }

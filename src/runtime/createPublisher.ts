@@ -7,6 +7,7 @@ import type { NativeState } from '../services/nativeContract';
 import type { Services } from '../services/services';
 import { writeStoredFilter, type StoredFilter } from '../storage/filterStorage';
 import { buildNativeState } from './buildNativeState';
+import { createCachedTranslator } from './createCachedTranslator';
 import { toStoredFilter, type RuntimeState } from './runtimeState';
 
 export interface Publisher {
@@ -22,6 +23,7 @@ export function createPublisher(
   initialStoredFilter: StoredFilter | undefined,
 ): Publisher {
   const { overlay, keyValueStore, patternFiles, crashReporter } = services;
+  const t = createCachedTranslator(i18n);
   let appliedState: NativeState | undefined;
   let storedFilter = initialStoredFilter;
 
@@ -44,7 +46,7 @@ export function createPublisher(
     const language = resolveLanguage(state.settings.preferences.language, state.locale);
     if (language !== i18n.language) void i18n.changeLanguage(language);
 
-    const context = { currentSettings, lastEventSequence, patternFiles, t: i18n.t };
+    const context = { currentSettings, lastEventSequence, patternFiles, t };
     const nativeState = buildNativeState(state, context);
     // Stored first, because the acknowledgement allows Android to kill the process.
     storeFilter(toStoredFilter(state));

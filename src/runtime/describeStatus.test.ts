@@ -76,6 +76,18 @@ describe('the status text while on', () => {
   });
 });
 
+it('sends the texts of a new language to the notification and the tile', () => {
+  const phone = createTurnedOnPhone();
+  phone.runtime.i18n.addResource('de', 'translation', 'status.name.on', 'An');
+
+  phone.commitSettings({ preferences: { language: 'de' } });
+
+  expect(phone.getNativeState()).toMatchObject({
+    notification: { title: expect.stringMatching(/^An/) },
+    toggleControl: { statusText: 'An' },
+  });
+});
+
 describe('the status text while paused', () => {
   it.each([
     [0, 'Back on at 09:46'],

@@ -1,12 +1,19 @@
 import type { TFunction } from 'i18next';
 
 import { getAutoOffAtMs } from '../domain/filterState';
+import { memoizeLatest } from '../domain/memoizeLatest';
 import { isPerAppActive } from '../domain/settings';
 import { findEarliestMs, MS_PER_DAY } from '../domain/time';
 import { formatUpcomingTime } from '../i18n/formatTime';
 import { getTimeFormat } from '../i18n/language';
 import type { RuntimeState } from './runtimeState';
 import { isExcludedAppVisible } from './selectors';
+
+/** Intl is slow on Hermes, and each frame of a drag asks for the same text. */
+const formatTimeWithCache = memoizeLatest(formatUpcomingTime, (timeMs, nowMs, format) => {
+  const remainingDayCount = Math.floor((timeMs - nowMs) / MS_PER_DAY);
+  return [timeMs, remainingDayCount, format];
+});
 
 /** One line for Home and the notification: why the filter has its status, and until when. */
 export function describeStatus(state: RuntimeState, t: TFunction): string {
@@ -86,15 +93,7 @@ function findScheduledOnAtMs(state: RuntimeState): number | null {
   return state.filter.isHeldOffAfterBoot ? nextStartMs : nextEntryMs;
 }
 
-let latestFormattedTime = { key: '', text: '' };
-
-/** Intl is slow on Hermes, and each frame of a drag asks for the same text. */
 function formatTime(state: RuntimeState, timeMs: number): string {
   const timeFormat = getTimeFormat(state.settings.preferences.language, state.locale);
-  const remainingDayCount = Math.floor((timeMs - state.nowMs) / MS_PER_DAY);
-  const key = JSON.stringify([timeMs, remainingDayCount, timeFormat]);
-  if (key !== latestFormattedTime.key) {
-    latestFormattedTime = { key, text: formatUpcomingTime(timeMs, state.nowMs, timeFormat) };
-  }
-  return latestFormattedTime.text;
+  return formatTimeWithCache(timeMs, state.nowMs, timeFormat);
 }

@@ -97,7 +97,7 @@ it('does not loop when every step throws', () => {
 
 it('turns off when the zone lookup for the schedules keeps throwing', () => {
   const phone = createTurnedOnPhone({ settings: { schedules: [NIGHT_SCHEDULE] } });
-  phone.skipTimeUntil('22:00');
+  phone.services.clock.nowMs += 2 * MS_PER_DAY;
   const getOffset = jest.spyOn(IANAZone.prototype, 'offset').mockImplementation(throwError);
 
   phone.requestEvaluation();
