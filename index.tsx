@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type * as AppRootModule from './src/AppRoot';
 import { startFilterRuntime } from './src/runtime/startFilterRuntime';
@@ -10,11 +10,6 @@ const services = createDeviceServices();
 const runtime = startFilterRuntime(services);
 
 function Root(): ReactElement {
-  // A process that was killed in the pattern editor left its copies of the image behind.
-  useEffect(() => {
-    services.imagePicker.deleteTemporaryFiles().catch(services.crashReporter.captureException);
-  }, []);
-
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a background start evaluates no UI module
   const { AppRoot } = require('./src/AppRoot') as typeof AppRootModule;
   return <AppRoot services={services} runtime={runtime} />;
