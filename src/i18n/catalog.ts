@@ -1,5 +1,12 @@
+import type { Language } from '../domain/settings';
 import { en } from './en';
 import { de } from './translations/de';
+import { es } from './translations/es';
+import { fr } from './translations/fr';
+import { ja } from './translations/ja';
+import { ko } from './translations/ko';
+import { ptBR } from './translations/pt-BR';
+import { zhHans } from './translations/zh-Hans';
 
 type Messages<Source, Category extends Intl.LDMLPluralRule> = {
   [
@@ -12,4 +19,13 @@ type Messages<Source, Category extends Intl.LDMLPluralRule> = {
 /** The English keys, with each plural key repeated for the language's CLDR plural categories. */
 export type Catalog<Category extends Intl.LDMLPluralRule> = Messages<typeof en, Category>;
 
-export const CATALOGS: Record<string, Catalog<'other'>> = { en, de };
+export const CATALOGS: Record<Language, Catalog<'other'>> = {
+  en,
+  de,
+  es,
+  fr,
+  'pt-BR': ptBR,
+  ja,
+  ko,
+  'zh-Hans': zhHans,
+};

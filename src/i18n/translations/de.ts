@@ -136,7 +136,7 @@ export const de: Catalog<'one' | 'other'> = {
     },
     appearance: {
       title: 'Ganz dein Stil',
-      text: 'Wähle im Tab „Design“ Muster und Stärke, oder mach aus einem Bild dein eigenes Muster.',
+      text: 'Wähle im Tab „Look“ Muster und Stärke, oder mach aus einem Bild dein eigenes Muster.',
       note: 'Fang schwach an und erhöhe die Stärke, solange es angenehm bleibt.',
     },
   },
@@ -162,7 +162,7 @@ export const de: Catalog<'one' | 'other'> = {
       action: 'Auf {{strength}}\u00a0%',
     },
     notifications: {
-      title: 'Benachrichtigungen sind aus',
+      title: 'Benach\u00adrichtigungen sind aus',
       text: 'Lass sie zu, um den Filter aus jeder App zu pausieren und anzupassen.',
     },
     tile: {
@@ -171,7 +171,7 @@ export const de: Catalog<'one' | 'other'> = {
     },
   },
   appearance: {
-    tab: 'Design',
+    tab: 'Look',
     panel: { pattern: 'Muster', style: 'Größe & Farbe', coverage: 'Bereich' },
     owner: 'Du',
     onlooker: 'Neben dir',
@@ -295,8 +295,8 @@ export const de: Catalog<'one' | 'other'> = {
     brightnessNotLocked: 'Ohne feste Helligkeit angewendet, denn dafür fehlt eine Berechtigung.',
     empty: {
       title: 'Noch keine Vorlagen',
-      text: 'Speichere ein Design und hol es mit einem Tippen zurück.',
-      action: 'Design wählen',
+      text: 'Speichere einen Look und hol ihn mit einem Tippen zurück.',
+      action: 'Look wählen',
     },
   },
   automation: {
