@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { ControlStatus } from '../services/nativeContract';
-import { RADIUS } from '../theme/tokens';
+import { MARK_PATHS } from '../theme/markPaths';
 import { useColors } from '../theme/useColors';
-import { Mark } from './Mark';
 
 const STATUS_COLORS = {
-  off: { fill: 'surfaceContainer', mark: 'onSurfaceVariant' },
-  on: { fill: 'primary', mark: 'onPrimary' },
-  paused: { fill: 'tertiaryContainer', mark: 'onTertiaryContainer' },
+  off: { disc: 'surfaceContainer', ring: 'outline', mark: 'onSurfaceVariant' },
+  on: { disc: 'primary', ring: 'primary', mark: 'onPrimary' },
+  paused: { disc: 'tertiaryContainer', ring: 'onTertiaryContainer', mark: 'onTertiaryContainer' },
 } as const;
 
 interface FloatingButtonFaceProps {
@@ -18,23 +18,28 @@ interface FloatingButtonFaceProps {
   alpha: number;
 }
 
-/** A picture of the button that Kotlin draws. */
+/** Has the geometry and the colors of the Android drawables `filter_button_<status>.xml`. */
 export function FloatingButtonFace({ status, sizeDp, alpha }: FloatingButtonFaceProps): ReactNode {
   const colors = useColors();
-  const { fill, mark } = STATUS_COLORS[status];
-  const faceStyle = {
-    width: sizeDp,
-    height: sizeDp,
-    opacity: alpha,
-    backgroundColor: colors[fill],
-  };
+  const { disc, ring, mark } = STATUS_COLORS[status];
   return (
-    <View style={[styles.face, faceStyle]}>
-      <Mark status={status} size={sizeDp / 2} color={colors[mark]} />
+    <View style={{ opacity: alpha }}>
+      <Svg width={sizeDp} height={sizeDp} viewBox="0 0 56 56" aria-hidden>
+        <Circle
+          cx={28}
+          cy={28}
+          r={27}
+          fill={colors[disc]}
+          stroke={colors[ring]}
+          strokeWidth={1.5}
+        />
+        <Path
+          d={MARK_PATHS[status]}
+          transform="translate(13 13.5) scale(1.25)"
+          fill={colors[mark]}
+          fillRule="evenodd"
+        />
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  face: { borderRadius: RADIUS.full, alignItems: 'center', justifyContent: 'center' },
-});
