@@ -30,6 +30,7 @@ const DEVICE_LIBRARIES = [
   'react-native-localize',
   'react-native-mmkv',
 ];
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
@@ -44,7 +45,7 @@ const featureZones = FEATURES.map((feature) => ({
 const deviceZones = [
   { target: 'src', from: ['dev', 'scripts', 'bench', 'e2e'] },
   {
-    target: [...LAYERS.filter((layer) => layer !== 'services').map((layer) => `src/${layer}`)],
+    target: LAYERS.filter((layer) => layer !== 'services').map((layer) => `src/${layer}`),
     from: ['src/services/device', 'modules'],
   },
 ];
@@ -72,6 +73,7 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, ...featureZones, ...deviceZones] },
       ],
+      'no-restricted-globals': ['error', ...NETWORK_GLOBALS],
       'no-restricted-properties': ['error', { object: 'Platform', property: 'OS' }],
     },
   },
@@ -86,7 +88,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [...DEVICE_LIBRARIES, 'react*', 'expo*'] }],
-      'no-restricted-globals': ['error', 'setTimeout', 'setInterval'],
+      'no-restricted-globals': ['error', ...NETWORK_GLOBALS, 'setTimeout', 'setInterval'],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
     },
   },

@@ -4,11 +4,11 @@ export const LIGHT_COLORS = {
   surface: '#f4fbfa',
   onSurface: '#161d1d',
   surfaceContainer: '#e6efee',
-  surfaceContainerHigh: '#dde7e6',
+  surfaceContainerHigh: '#d9e4e3',
   onSurfaceVariant: '#3f4948',
   primary: '#006a6a',
   onPrimary: '#ffffff',
-  primaryContainer: '#9cf1f0',
+  primaryContainer: '#b5e3e2',
   onPrimaryContainer: '#002020',
   secondary: '#4a6363',
   secondaryContainer: '#cce8e7',
@@ -36,7 +36,7 @@ export const DARK_COLORS: Colors = {
   surface: '#0e1514',
   onSurface: '#dde4e3',
   surfaceContainer: '#1a2222',
-  surfaceContainerHigh: '#252e2e',
+  surfaceContainerHigh: '#283232',
   onSurfaceVariant: '#bec9c8',
   primary: '#80d5d4',
   onPrimary: '#003737',
@@ -70,8 +70,8 @@ export const SAMPLE_PAGE_COLORS = {
   dark: { background: '#121212', text: '#e6e6e6', bubble: '#1d3d3c' },
 } satisfies Record<PageTone, object>;
 
-/** The highest contrast, for text that has to be read through a nearly opaque pattern. */
-export const HIGH_CONTRAST_COLORS = { background: '#000000', text: '#ffffff' };
+/** For text under a nearly opaque pattern: opposite hues show where light and dark are masked. */
+export const HIGH_CONTRAST_COLORS = { background: '#0000ff', text: '#ffff00' };
 
 export const MONO_SWATCHES = {
   teal: DEFAULT_MONO_COLOR,

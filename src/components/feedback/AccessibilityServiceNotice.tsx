@@ -19,6 +19,7 @@ export function AccessibilityServiceNotice(): ReactNode {
         label: t('common.openSettings'),
         onPress: () => openSystemSettings('accessibility'),
       }}
+      dismissLabel={t('home.turnOff')}
       onDismiss={() => settingsStore.commit({ controls: { isAccessibilityOverlayEnabled: false } })}
     />
   );

@@ -19,17 +19,13 @@ interface NoticeProps {
   action: Action;
   /** Red is for the missing overlay permission only. */
   isCritical?: boolean;
+  /** Defaults to "Not now". */
+  dismissLabel?: string;
   onDismiss?(): void;
 }
 
-export function Notice({
-  icon,
-  title,
-  text,
-  action,
-  isCritical,
-  onDismiss,
-}: NoticeProps): ReactNode {
+export function Notice(props: NoticeProps): ReactNode {
+  const { icon, title, text, action, isCritical, dismissLabel, onDismiss } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
@@ -54,7 +50,12 @@ export function Notice({
       </View>
       <View style={styles.actions}>
         {onDismiss && (
-          <Button variant="text" color={color} label={t('common.notNow')} onPress={onDismiss} />
+          <Button
+            variant="text"
+            color={color}
+            label={dismissLabel ?? t('common.notNow')}
+            onPress={onDismiss}
+          />
         )}
         <Button variant="text" color={isCritical ? color : 'primary'} {...action} />
       </View>

@@ -7,6 +7,7 @@ import { useColors } from '../../theme/useColors';
 import { Icon, type IconName } from '../Icon';
 import { SwitchIndicator } from '../inputs/Switch';
 import { Text } from '../Text';
+import { useCompactLayout } from './useCompactLayout';
 
 type PressProps = Pick<
   ComponentProps<typeof TouchableRipple>,
@@ -27,10 +28,12 @@ interface RowProps extends RowContent, PressProps {
 /** A member of a `Group`. With `onPress`, the whole row is one control. */
 export function Row({ leading, title, description, trailing, ...pressProps }: RowProps): ReactNode {
   const colors = useColors();
+  // On a narrow screen, the text needs the room that a decorative icon would take.
+  const hasRoomForIcon = !(useCompactLayout().isNarrow && trailing);
   const surfaceStyle = [styles.surface, { backgroundColor: colors.surfaceContainer }];
   const content = (
     <View style={styles.content}>
-      {typeof leading === 'string' ? <IconBadge name={leading} /> : leading}
+      {typeof leading === 'string' ? hasRoomForIcon && <IconBadge name={leading} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyLarge">{title}</Text>
         {description && (

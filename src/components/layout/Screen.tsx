@@ -42,7 +42,9 @@ export function Screen({ title, isTab, headerActions, footer, children }: Screen
           {headerActions}
         </View>
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -83,5 +85,10 @@ const styles = StyleSheet.create({
   },
   tabTitle: { marginLeft: SPACING.md },
   sections: { gap: SPACING.xl },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/inputs/IconButton';
-import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { StrengthSlider } from '../../components/inputs/StrengthSlider';
 import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { SPACING } from '../../theme/tokens';
@@ -13,20 +12,20 @@ import { ColorSection } from './ColorSection';
 import { CoverageSection } from './CoverageSection';
 import { GeometrySection } from './GeometrySection';
 import { LivePreviewBar, ShowOverlayButton } from './LivePreviewControls';
+import { PanelTabs, type PanelName } from './PanelTabs';
 import { PatternGrid } from './PatternGrid';
 import { SavePresetButton } from './SavePresetButton';
 import { useLivePreview } from './useLivePreview';
 import { useSampleTone } from './useSampleTone';
 import { ViewComparison } from './ViewComparison';
 
-const PANEL_NAMES = ['pattern', 'style', 'coverage'] as const;
 /** Below this height, divided by the font scale, a pinned preview would leave no room for the rest. */
 const MIN_PINNED_WINDOW_HEIGHT = 600;
 
 export function AppearanceScreen(): ReactNode {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const [panelName, setPanelName] = useState<(typeof PANEL_NAMES)[number]>('pattern');
+  const [panelName, setPanelName] = useState<PanelName>('pattern');
   const { tone, toneButton } = useSampleTone();
   useLivePreview();
 
@@ -35,13 +34,7 @@ export function AppearanceScreen(): ReactNode {
     <View style={isPinned && styles.pinnedPreview}>
       <ViewComparison tone={tone} />
       <StrengthSlider />
-      <SegmentedControl
-        label={t('appearance.tab')}
-        values={PANEL_NAMES}
-        selectedValue={panelName}
-        getLabel={(name) => t(`appearance.panel.${name}`)}
-        onSelect={setPanelName}
-      />
+      <PanelTabs selectedName={panelName} onSelect={setPanelName} />
     </View>
   );
   const scrollingPreview = !isPinned && preview;
@@ -63,21 +56,23 @@ export function AppearanceScreen(): ReactNode {
       }
     >
       {isPinned && preview}
-      {panelName === 'pattern' && <PatternGrid header={scrollingPreview} />}
-      {panelName === 'style' && (
-        <ScreenScrollView>
+      {panelName === 'pattern' ? (
+        <PatternGrid header={scrollingPreview} />
+      ) : (
+        <ScreenScrollView key={panelName}>
           {scrollingPreview}
-          <GeometrySection />
-          <ColorSection />
-          <BrightnessSection />
-          <SavePresetButton />
-        </ScreenScrollView>
-      )}
-      {panelName === 'coverage' && (
-        <ScreenScrollView>
-          {scrollingPreview}
-          <CoverageSection />
-          <SavePresetButton />
+          <View style={[styles.sections, isPinned && styles.sectionsUnderTabs]}>
+            {panelName === 'style' ? (
+              <>
+                <GeometrySection />
+                <ColorSection />
+                <BrightnessSection />
+              </>
+            ) : (
+              <CoverageSection />
+            )}
+            <SavePresetButton />
+          </View>
         </ScreenScrollView>
       )}
       <LivePreviewBar />
@@ -86,5 +81,7 @@ export function AppearanceScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pinnedPreview: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  pinnedPreview: { paddingHorizontal: SPACING.lg },
+  sections: { gap: SPACING.xl },
+  sectionsUnderTabs: { marginTop: SPACING.lg },
 });

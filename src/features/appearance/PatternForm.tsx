@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices, useSettings, useSettingsStore } from '../../components/context/AppContext';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
-import { useShowMessage } from '../../components/feedback/MessageHost';
 import { Button } from '../../components/inputs/Button';
 import { NameField } from '../../components/inputs/NameField';
 import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { Footnote } from '../../components/layout/Section';
 import { usePreviewOverlay } from '../../components/patterns/usePreviewOverlay';
+import { Text } from '../../components/Text';
 import { findNameProblem, normalizeName } from '../../domain/itemName';
 import { getTurnOnStrength } from '../../domain/strength';
+import type { ImageFailureCause } from '../../services/services';
 import { SamplePage } from './SamplePage';
 import { useSampleTone } from './useSampleTone';
 import { useSimulationMode } from './useSimulationMode';
@@ -21,7 +22,6 @@ export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
   const { t } = useTranslation();
   const { patternFiles, clock } = useServices();
   const settingsStore = useSettingsStore();
-  const showMessage = useShowMessage();
   const { tone, toneButton } = useSampleTone();
   const overlay = usePreviewOverlay(
     useSettings(({ strength }) => getTurnOnStrength(strength.percent)),
@@ -31,6 +31,7 @@ export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
     t('appearance.editor.defaultName', { number: customPatterns.length + 1 }),
   );
   const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
+  const [failureCause, setFailureCause] = useState<ImageFailureCause | null>(null);
   useSimulationMode();
 
   async function savePattern(): Promise<void> {
@@ -39,7 +40,7 @@ export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
     const pattern = { id: nanoid(), name: normalizeName(name), createdAtMs: clock.getNowMs() };
     const result = await patternFiles.saveTile(pattern.id, imageUri);
     if (result.outcome === 'failed') {
-      showMessage({ text: t(`appearance.imageFailure.${result.cause}`) });
+      setFailureCause(result.cause);
       return setPhase('editing');
     }
     settingsStore.commit({
@@ -57,6 +58,11 @@ export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
       footer={
         <>
           <NameField name={name} wasSubmitted onChange={setName} onSubmit={submitForm} />
+          {failureCause && (
+            <Text variant="bodyMedium" color="error" role="alert" isCentered>
+              {t(`appearance.imageFailure.${failureCause}`)}
+            </Text>
+          )}
           <Button
             variant="filled"
             label={t('appearance.editor.save')}

@@ -91,7 +91,7 @@ function useGridLayout(): { columnCount: number; cellSize: number } {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.xs },
+  header: { paddingVertical: SPACING.xs },
   row: { gap: GAP, marginBottom: SPACING.md },
   footer: { gap: SPACING.xl },
 });

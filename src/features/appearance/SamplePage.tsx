@@ -41,8 +41,8 @@ export function SamplePage({
 const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
-    justifyContent: 'space-evenly',
-    gap: SPACING.sm,
+    justifyContent: 'center',
+    gap: SPACING.lg,
     padding: SPACING.lg,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.xl,

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useIsOverlayVisible } from '../../components/context/AppContext';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { SampleChat } from '../../components/patterns/SampleChat';
 import { usePreviewOverlay } from '../../components/patterns/usePreviewOverlay';
 import { Text } from '../../components/Text';
@@ -22,14 +22,10 @@ export function ViewComparison({ tone }: { tone: PageTone }): ReactNode {
   const isOverlayVisible = useIsOverlayVisible();
   return (
     <View style={styles.cards}>
-      <Card icon="account-outline" caption={t('appearance.owner')}>
+      <Card caption={t('appearance.owner')}>
         <SampleChat overlay={isOverlayVisible ? null : overlay} tone={tone} />
       </Card>
-      <Card
-        icon="account-eye-outline"
-        caption={t('appearance.onlooker')}
-        note={t('common.simulation')}
-      >
+      <Card caption={t('appearance.onlooker')} note={t('common.simulation')}>
         {isOverlayVisible ? (
           <SimulationButton />
         ) : (
@@ -41,13 +37,12 @@ export function ViewComparison({ tone }: { tone: PageTone }): ReactNode {
 }
 
 interface CardProps {
-  icon: IconName;
   caption: string;
   note?: string;
   children: ReactNode;
 }
 
-function Card({ icon, caption, note, children }: CardProps): ReactNode {
+function Card({ caption, note, children }: CardProps): ReactNode {
   const colors = useColors();
   const height = clampToRange(useWindowDimensions().height - 600, { min: 88, max: 128 });
   return (
@@ -55,17 +50,14 @@ function Card({ icon, caption, note, children }: CardProps): ReactNode {
       <View style={[styles.sample, { height, borderColor: colors.outlineVariant }]}>
         {children}
       </View>
-      <View accessible style={styles.caption}>
-        <Icon name={icon} size={16} />
-        <Text variant="labelMedium" color="onSurfaceVariant" isCentered style={styles.captionText}>
-          {caption}
-          {note && (
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {` · ${note}`}
-            </Text>
-          )}
-        </Text>
-      </View>
+      <Text variant="labelMedium" color="onSurfaceVariant" isCentered>
+        {caption}
+        {note && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {` · ${note}`}
+          </Text>
+        )}
+      </Text>
     </View>
   );
 }
@@ -99,8 +91,6 @@ const styles = StyleSheet.create({
   cards: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.sm },
   card: { flex: 1, gap: SPACING.xs },
   sample: { borderRadius: RADIUS.xl, borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
-  caption: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
-  captionText: { flexShrink: 1 },
   simulationButton: {
     flex: 1,
     alignItems: 'center',

@@ -60,7 +60,6 @@ function AppPicker({ listName }: { listName: AppListName }): ReactNode {
       <Searchbar
         value={query}
         placeholder={t('automation.picker.search')}
-        aria-label={t('automation.picker.search')}
         searchAccessibilityLabel={t('automation.picker.search')}
         clearAccessibilityLabel={t('automation.picker.clearSearch')}
         autoCorrect={false}

@@ -12,11 +12,11 @@ export function AutomationScreen(): ReactNode {
   return (
     <Screen isTab title={t('automation.title')}>
       <ScreenScrollView>
-        <BatteryNotice />
         <SchedulesSection />
         <AppRulesSection />
         <TriggersSection />
       </ScreenScrollView>
+      <BatteryNotice />
     </Screen>
   );
 }

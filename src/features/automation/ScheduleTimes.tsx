@@ -42,7 +42,11 @@ export function ScheduleTimes({ schedule, onChange }: ScheduleTimesProps): React
               <Text variant="labelLarge" color="onSecondaryContainer">
                 {t(`automation.editor.${field}`)}
               </Text>
-              <Text variant="headlineLarge" maxFontSizeMultiplier={1.3} style={TABULAR_DIGITS}>
+              <Text
+                variant={timeFormat.uses24HourClock ? 'headlineLarge' : 'headlineSmall'}
+                maxFontSizeMultiplier={1.3}
+                style={TABULAR_DIGITS}
+              >
                 {formatTimeOfDay(schedule[field], timeFormat)}
               </Text>
             </>

@@ -1,13 +1,37 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TimePicker } from 'react-native-paper-dates';
+import {
+  de,
+  en,
+  es,
+  fr,
+  ja,
+  ko,
+  pt,
+  registerTranslation,
+  TimePicker,
+  zh,
+} from 'react-native-paper-dates';
 
 import { useTimeFormat } from '../../components/context/useTimeFormat';
 import { Dialog } from '../../components/feedback/Dialog';
 import { IconButton } from '../../components/inputs/IconButton';
+import { LANGUAGES, type Language } from '../../domain/settings';
 import { MINUTES_PER_DAY, parseTimeOfDay, serializeTimeOfDay } from '../../domain/time';
 import { SPACING } from '../../theme/tokens';
+
+const PICKER_TRANSLATIONS: Record<Language, typeof en> = {
+  en,
+  de,
+  es,
+  fr,
+  'pt-BR': pt,
+  ja,
+  ko,
+  'zh-Hans': zh,
+};
+for (const language of LANGUAGES) registerTranslation(language, PICKER_TRANSLATIONS[language]);
 
 interface TimePickerDialogProps {
   title: string;

@@ -1,18 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings, useSettingsStore, useSnapshot } from '../../components/context/AppContext';
 import { AccessibilityServiceNotice } from '../../components/feedback/AccessibilityServiceNotice';
 import { Button } from '../../components/inputs/Button';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
-import { Group, GroupCell } from '../../components/layout/Group';
+import { Group } from '../../components/layout/Group';
 import { Row, SwitchRow } from '../../components/layout/Row';
 import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import type { PlaceableControl } from '../../components/placement/PlacementStepsDialog';
 import { useControlPlacement } from '../../components/placement/useControlPlacement';
 import { STRENGTH_STEPS } from '../../domain/settings';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
 import { FloatingButtonSection } from './FloatingButtonSection';
 
 export function ControlsScreen(): ReactNode {
@@ -60,15 +63,16 @@ function PlacementRow({ control }: { control: PlaceableControl }): ReactNode {
 function StrengthStepRows(): ReactNode {
   const { t } = useTranslation();
   const settingsStore = useSettingsStore();
+  const colors = useColors();
   const selectedStep = useSettings(({ controls }) => controls.strengthStep);
   return (
-    <>
+    <View style={[styles.stepRows, { backgroundColor: colors.surfaceContainer }]}>
       <Row
         leading="bell-outline"
         title={t('controls.step.title')}
         description={t('controls.step.description')}
       />
-      <GroupCell>
+      <View style={styles.steps}>
         <SegmentedControl
           label={t('controls.step.title')}
           values={STRENGTH_STEPS}
@@ -76,8 +80,8 @@ function StrengthStepRows(): ReactNode {
           getLabel={(value) => t('common.percent', { value })}
           onSelect={(strengthStep) => settingsStore.commit({ controls: { strengthStep } })}
         />
-      </GroupCell>
-    </>
+      </View>
+    </View>
   );
 }
 
@@ -105,3 +109,8 @@ function AccessibilityOverlaySection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  stepRows: { borderRadius: RADIUS.xs },
+  steps: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/inputs/IconButton';
 import { StrengthSlider } from '../../components/inputs/StrengthSlider';
 import { Group, GroupCell } from '../../components/layout/Group';
 import { Screen, ScreenScrollView } from '../../components/layout/Screen';
+import { useCompactLayout } from '../../components/layout/useCompactLayout';
 import { PAUSE_DURATION_MS } from '../../domain/filterState';
 import { MS_PER_MINUTE } from '../../domain/time';
 import { getControlStatus } from '../../runtime/selectors';
@@ -18,6 +19,7 @@ import { PresetChips } from './PresetChips';
 import { StatusPanel } from './StatusPanel';
 
 export function HomeScreen(): ReactNode {
+  const { isShort } = useCompactLayout();
   const { t } = useTranslation();
   return (
     <Screen
@@ -37,11 +39,12 @@ export function HomeScreen(): ReactNode {
           <StatusPanel />
           <Group>
             <GroupCell>
-              <StrengthSlider isLarge />
+              <StrengthSlider isLarge={!isShort} />
             </GroupCell>
           </Group>
+          {isShort && <PauseButton />}
           <PresetChips />
-          <PauseButton />
+          {!isShort && <PauseButton />}
         </View>
       </ScreenScrollView>
     </Screen>

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '../../components/Icon';
+import { useCompactLayout } from '../../components/layout/useCompactLayout';
 import type { ControlStatus } from '../../services/nativeContract';
 import { useColors } from '../../theme/useColors';
 import { PauseCountdown } from './PauseCountdown';
 
 const SIZE = 176;
-/** In a window lower than this, a smaller button keeps the strength slider in view. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+/** Keeps the strength slider and the pause button in view on a short screen. */
 const COMPACT_SIZE = 136;
 const SPRING = { damping: 14, stiffness: 220, mass: 1 };
 
@@ -35,7 +35,7 @@ interface PowerButtonProps {
 export function PowerButton({ status, isAvailable, onPress }: PowerButtonProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const size = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SIZE : SIZE;
+  const size = useCompactLayout().isShort ? COMPACT_SIZE : SIZE;
   const { fill, border, icon, roundness } = STATUS_STYLES[status];
   const shapeStyle = useAnimatedStyle(
     () => ({

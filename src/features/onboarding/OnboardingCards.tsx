@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
@@ -27,10 +26,9 @@ interface OnboardingCardsProps {
 export function OnboardingCards({ cardIndex, onSwipe }: OnboardingCardsProps): ReactNode {
   const pagerRef = useRef<ScrollView>(null);
   const [{ width, height }, onLayout] = useLayoutSize();
-  const isMotionReduced = useReducedMotion();
   useEffect(() => {
-    pagerRef.current?.scrollTo({ x: cardIndex * width, animated: !isMotionReduced });
-  }, [cardIndex, width, isMotionReduced]);
+    pagerRef.current?.scrollTo({ x: cardIndex * width });
+  }, [cardIndex, width]);
 
   return (
     <ScrollView

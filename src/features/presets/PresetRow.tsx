@@ -64,6 +64,7 @@ export const PresetRow = memo(function PresetRow(props: PresetRowProps): ReactNo
 
 function PresetMenu({ preset, onRename, onDelete }: PresetActions): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
 
   function chooseAction(action: (preset: Preset) => void): void {
@@ -75,11 +76,13 @@ function PresetMenu({ preset, onRename, onDelete }: PresetActions): ReactNode {
     <Menu
       visible={isOpen}
       onDismiss={() => setIsOpen(false)}
-      elevation={3}
       mode="flat"
       anchorPosition="bottom"
       overlayAccessibilityLabel={t('common.close')}
-      contentStyle={styles.menu}
+      contentStyle={[
+        styles.menu,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
       anchor={
         <IconButton
           icon="dots-vertical"
@@ -106,5 +109,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   main: { flex: 1 },
   deleteAction: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', padding: SPACING.xl },
-  menu: { borderRadius: RADIUS.lg },
+  menu: { borderWidth: 1, borderRadius: RADIUS.lg },
 });

@@ -10,7 +10,8 @@ export const settings = {
   privacy: {
     title: 'Privacy',
     crashReports: 'Send crash reports',
-    crashReportsDescription: 'App version, phone model, where it failed and recent on/off changes',
+    crashReportsDescription:
+      'App version, phone model, start-up time, where it failed and recent on/off changes',
     promise: 'Your pictures, presets and app names never leave this phone. There is no account.',
   },
   permissions: {

@@ -481,7 +481,7 @@ export const de: Catalog<'one' | 'other'> = {
       title: 'Datenschutz',
       crashReports: 'Absturzberichte senden',
       crashReportsDescription:
-        'App-Version, Gerätemodell, Fehlerstelle und letzte Wechsel zwischen An und Aus',
+        'App-Version, Gerätemodell, Startdauer, Fehlerstelle und letzte Wechsel zwischen An und Aus',
       promise:
         'Deine Bilder, Vorlagen und App-Namen verlassen dieses Smartphone nie. Es gibt kein Konto.',
     },

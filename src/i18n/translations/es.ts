@@ -493,7 +493,7 @@ export const es: Catalog<'one' | 'many' | 'other'> = {
       title: 'Privacidad',
       crashReports: 'Enviar informes de fallos',
       crashReportsDescription:
-        'Versión de la app, modelo del teléfono, dónde falló y últimos cambios de estado',
+        'Versión de la app, modelo del teléfono, tiempo de inicio, dónde falló y últimos cambios de estado',
       promise:
         'Tus imágenes, tus preajustes y los nombres de tus apps nunca salen de este teléfono. No hay ninguna cuenta.',
     },

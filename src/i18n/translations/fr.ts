@@ -491,7 +491,7 @@ export const fr: Catalog<'one' | 'many' | 'other'> = {
       title: 'Confidentialité',
       crashReports: 'Envoyer les rapports de plantage',
       crashReportsDescription:
-        'Version de l’appli, modèle du téléphone, origine de l’erreur et derniers changements d’état',
+        'Version de l’appli, modèle du téléphone, durée de démarrage, origine de l’erreur et derniers changements d’état',
       promise:
         'Vos images, vos préréglages et les noms de vos applis ne quittent jamais ce téléphone. Il n’y a pas de compte.',
     },

@@ -464,7 +464,8 @@ export const ja: Catalog<'other'> = {
     privacy: {
       title: 'プライバシー',
       crashReports: 'クラッシュレポートを送信',
-      crashReportsDescription: 'アプリのバージョン、機種、エラーの箇所、最近のオン／オフの切り替え',
+      crashReportsDescription:
+        'アプリのバージョン、機種、起動時間、エラーの箇所、最近のオン／オフの切り替え',
       promise:
         '画像、プリセット、アプリ名が端末の外に出ることはありません。アカウントもありません。',
     },

@@ -444,7 +444,8 @@ export const ko: Catalog<'other'> = {
     privacy: {
       title: '개인 정보 보호',
       crashReports: '오류 보고서 보내기',
-      crashReportsDescription: '앱 버전, 휴대전화 모델, 오류 위치, 최근 켜고 끈 기록',
+      crashReportsDescription:
+        '앱 버전, 휴대전화 모델, 시작 소요 시간, 오류 위치, 최근 켜고 끈 기록',
       promise: '사진, 프리셋, 앱 이름은 이 휴대전화 밖으로 나가지 않습니다. 계정도 없습니다.',
     },
     permissions: {

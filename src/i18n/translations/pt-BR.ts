@@ -478,7 +478,7 @@ export const ptBR: Catalog<'one' | 'many' | 'other'> = {
       title: 'Privacidade',
       crashReports: 'Enviar relatórios de falhas',
       crashReportsDescription:
-        'Versão do app, modelo do celular, local da falha e últimas mudanças de status',
+        'Versão do app, modelo do celular, tempo de abertura, local da falha e últimas mudanças de status',
       promise:
         'Suas imagens, predefinições e nomes de apps nunca saem deste celular. Não existe conta.',
     },

@@ -419,7 +419,7 @@ export const zhHans: Catalog<'other'> = {
     privacy: {
       title: '隐私',
       crashReports: '发送崩溃报告',
-      crashReportsDescription: '应用版本、手机型号、出错位置和最近的开关记录',
+      crashReportsDescription: '应用版本、手机型号、启动耗时、出错位置和最近的开关记录',
       promise: '你的图片、预设和应用名称绝不会离开这部手机，也无需账号。',
     },
     permissions: {
