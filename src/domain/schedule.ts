@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { createFlagSchema, createListSchema, idSchema } from './fieldSchemas';
 import { memoizeLatest } from './memoizeLatest';
 import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, parseTimeOfDay } from './time';
-import { createWallClock } from './wallClock';
+import { createWallClockConverter } from './wallClock';
 
 export const MAX_SCHEDULE_COUNT = 50;
 
@@ -97,7 +97,7 @@ function listOccurrences(schedules: Schedule[], epochDay: number, timeZone: stri
 
   const firstDay = epochDay - MARGIN_DAYS;
   const lastDay = epochDay + HORIZON_DAYS + MARGIN_DAYS;
-  const { convertToEpochMs } = createWallClock(
+  const { convertToEpochMs } = createWallClockConverter(
     timeZone,
     (firstDay - 1) * MS_PER_DAY,
     (lastDay + 2) * MS_PER_DAY,

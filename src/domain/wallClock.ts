@@ -3,25 +3,27 @@ import { getZone, MS_PER_DAY, MS_PER_MINUTE } from './time';
 /** No zone changes its offset twice within this time. */
 const SAMPLE_INTERVAL_MS = 6 * MS_PER_DAY;
 
-/** A wall-clock time is a local date and time, encoded as the epoch time of the same UTC fields. */
-export interface WallClock {
-  convertToWallClockMs(epochMs: number): number;
-  /** A repeated time gives its first occurrence. A skipped time moves forward by the gap. */
-  convertToEpochMs(wallClockMs: number): number;
-}
-
 interface OffsetChange {
-  epochMs: number;
   /** The first wall-clock time after the skipped or repeated ones. */
   wallClockMs: number;
   offsetMs: number;
 }
 
 /**
+ * Converts a wall-clock time, which is a local date and time encoded as the epoch time of the same
+ * UTC fields. A repeated time gives its first occurrence. A skipped time moves forward by the gap.
+ */
+type ConvertToEpochMs = (wallClockMs: number) => number;
+
+/**
  * Creates a converter for the period from `startMs` to `endMs`. A zone lookup is slow on Hermes, so
  * this makes one for each sample interval, and about fourteen more to locate a change.
  */
-export function createWallClock(timeZone: string, startMs: number, endMs: number): WallClock {
+export function createWallClockConverter(
+  timeZone: string,
+  startMs: number,
+  endMs: number,
+): ConvertToEpochMs {
   const zone = getZone(timeZone);
   const getOffsetMs = (epochMs: number): number => Math.round(zone.offset(epochMs)) * MS_PER_MINUTE;
   const initialOffsetMs = getOffsetMs(startMs);
@@ -34,14 +36,12 @@ export function createWallClock(timeZone: string, startMs: number, endMs: number
     const epochMs = findFirstMinuteMs(sampleMs, nextSampleMs, (ms) => getOffsetMs(ms) === offsetMs);
     const wallClockMs = epochMs + Math.max(previousOffsetMs, offsetMs);
     // The latest change comes first.
-    changes.unshift({ epochMs, wallClockMs, offsetMs });
+    changes.unshift({ wallClockMs, offsetMs });
   }
 
-  const findOffsetMs = (timeScale: 'epochMs' | 'wallClockMs', timeMs: number): number =>
-    changes.find((change) => change[timeScale] <= timeMs)?.offsetMs ?? initialOffsetMs;
-  return {
-    convertToWallClockMs: (epochMs) => epochMs + findOffsetMs('epochMs', epochMs),
-    convertToEpochMs: (wallClockMs) => wallClockMs - findOffsetMs('wallClockMs', wallClockMs),
+  return (wallClockMs) => {
+    const change = changes.find((candidate) => candidate.wallClockMs <= wallClockMs);
+    return wallClockMs - (change?.offsetMs ?? initialOffsetMs);
   };
 }
 
