@@ -97,7 +97,7 @@ function listOccurrences(schedules: Schedule[], epochDay: number, timeZone: stri
 
   const firstDay = epochDay - MARGIN_DAYS;
   const lastDay = epochDay + HORIZON_DAYS + MARGIN_DAYS;
-  const { convertToEpochMs } = createWallClockConverter(
+  const convertToEpochMs = createWallClockConverter(
     timeZone,
     (firstDay - 1) * MS_PER_DAY,
     (lastDay + 2) * MS_PER_DAY,
