@@ -49,7 +49,11 @@ export function Dialog(props: DialogProps): ReactNode {
               { backgroundColor: colors.surfaceContainer },
             ]}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               <Text variant="titleLarge" role="heading">
                 {title}
               </Text>

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../layout/Screen';
+import { goBack } from '../layout/goBack';
 import { Dialog } from './Dialog';
 
 interface DiscardGuardProps {

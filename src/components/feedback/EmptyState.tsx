@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { BuiltInPatternId } from '../../domain/builtInPatterns';
 import { SPACING } from '../../theme/tokens';
 import { Button, type Action } from '../inputs/Button';
-import { PatternFan } from '../patterns/PatternFan';
+import { PatternFan, type PatternTriple } from '../patterns/PatternFan';
 import { Text } from '../Text';
 
+export const ERROR_PATTERN_IDS: PatternTriple = ['triangles', 'maze', 'pebbles'];
+
 interface EmptyStateProps {
-  patternIds: [left: BuiltInPatternId, center: BuiltInPatternId, right: BuiltInPatternId];
+  patternIds: PatternTriple;
   title: string;
   text: string;
   action: Action;

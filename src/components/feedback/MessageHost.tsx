@@ -41,7 +41,8 @@ export function MessageHost({ children }: { children: ReactNode }): ReactNode {
           duration={MESSAGE_DURATION_MS}
           action={current.action}
           elevation={0}
-          onDismiss={() => setCurrent(null)}
+          // Paper dismisses after the action, which may have shown the next message.
+          onDismiss={() => setCurrent((latest) => (latest === current ? null : latest))}
           style={styles.snackbar}
           wrapperStyle={styles.wrapper}
         >

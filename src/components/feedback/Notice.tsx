@@ -34,6 +34,8 @@ export function Notice(props: NoticeProps): ReactNode {
   const isInline = !onDismiss && width / fontScale >= MIN_INLINE_WIDTH;
   return (
     <View
+      // A flattened view has no children on Android, so its live region would be empty.
+      collapsable={false}
       aria-live="polite"
       style={[styles.notice, isInline && styles.inline, { backgroundColor }]}
     >

@@ -10,6 +10,7 @@ import {
   normalizeName,
 } from '../../domain/itemName';
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens';
+import { ErrorText } from '../feedback/ErrorText';
 import { Text } from '../Text';
 
 interface NameFieldProps {
@@ -41,9 +42,13 @@ export function NameField(props: NameFieldProps): ReactNode {
         onSubmitEditing={onSubmit}
       />
       <View style={styles.supportingTexts}>
-        <Text variant="bodySmall" color={color} aria-live="polite" style={styles.problem}>
-          {visibleProblem && t(`common.name.${visibleProblem}`, { max: MAX_NAME_LENGTH })}
-        </Text>
+        {visibleProblem && (
+          <ErrorText
+            isSmall
+            text={t(`common.name.${visibleProblem}`, { max: MAX_NAME_LENGTH })}
+            style={styles.problem}
+          />
+        )}
         <Text variant="bodySmall" color={color} style={TABULAR_DIGITS}>
           {countCharacters(normalizeName(name))}/{MAX_NAME_LENGTH}
         </Text>
@@ -55,6 +60,7 @@ export function NameField(props: NameFieldProps): ReactNode {
 const styles = StyleSheet.create({
   supportingTexts: {
     flexDirection: 'row',
+    justifyContent: 'flex-end',
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Settings, SettingsChange } from '../../domain/settings';
 import { useSettings, useSettingsStore } from '../context/AppContext';
+import { useDraftCleanup } from '../context/useDraftCleanup';
 import { Slider, type SliderProps } from './Slider';
 
 interface SettingSliderProps extends Pick<SliderProps, 'label' | 'scale' | 'marker' | 'isLarge'> {
@@ -16,6 +17,7 @@ export function SettingSlider(props: SettingSliderProps): ReactNode {
   const { selectValue, formatValue, getChange, ...sliderProps } = props;
   const settingsStore = useSettingsStore();
   const value = useSettings(selectValue);
+  useDraftCleanup();
   const createChange = (newValue: number): SettingsChange =>
     getChange(newValue, settingsStore.getState().committed);
   return (

@@ -15,7 +15,7 @@ type PressProps = Pick<
 >;
 
 interface RowContent {
-  /** An icon's name, or a picture of about the same size. */
+  /** An icon's name, or an image of about the same size. */
   leading: IconName | ReactElement;
   title: string;
   description?: string;
@@ -28,12 +28,12 @@ interface RowProps extends RowContent, PressProps {
 /** A member of a `Group`. With `onPress`, the whole row is one control. */
 export function Row({ leading, title, description, trailing, ...pressProps }: RowProps): ReactNode {
   const colors = useColors();
-  // On a narrow screen, the text needs the room that a decorative icon would take.
-  const hasRoomForIcon = !(useCompactLayout().isNarrow && trailing);
+  // On a narrow screen, the text needs the width of the decorative icon.
+  const isIconVisible = !(useCompactLayout().isNarrow && trailing);
   const surfaceStyle = [styles.surface, { backgroundColor: colors.surfaceContainer }];
   const content = (
     <View style={styles.content}>
-      {typeof leading === 'string' ? hasRoomForIcon && <IconBadge name={leading} /> : leading}
+      {typeof leading === 'string' ? isIconVisible && <IconBadge name={leading} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyLarge">{title}</Text>
         {description && (

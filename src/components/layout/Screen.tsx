@@ -1,13 +1,20 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from '../inputs/IconButton';
 import { Text } from '../Text';
+import { goBack } from './goBack';
+import { MIN_REGULAR_WIDTH } from './useCompactLayout';
 
 interface ScreenProps {
   title: string;
@@ -23,6 +30,7 @@ interface ScreenProps {
 export function Screen({ title, isTab, headerActions, footer, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasSmallTitle = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <SafeAreaView
       edges={isTab ? ['top', 'left', 'right'] : ['top', 'left', 'right', 'bottom']}
@@ -35,7 +43,7 @@ export function Screen({ title, isTab, headerActions, footer, children }: Screen
             variant="headlineSmall"
             role="heading"
             maxFontSizeMultiplier={1.4}
-            style={[styles.fill, isTab && styles.tabTitle]}
+            style={[styles.fill, isTab && styles.tabTitle, hasSmallTitle && styles.smallTitle]}
           >
             {title}
           </Text>
@@ -61,12 +69,6 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactNo
   );
 }
 
-/** A screen that a link opened has nothing under it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 export const SCREEN_CONTENT_STYLE = {
   flexGrow: 1,
   paddingHorizontal: SPACING.lg,
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   tabTitle: { marginLeft: SPACING.md },
+  smallTitle: { fontSize: 20, lineHeight: 26 },
   sections: { gap: SPACING.xl },
   footer: {
     borderTopWidth: StyleSheet.hairlineWidth,

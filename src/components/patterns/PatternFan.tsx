@@ -5,12 +5,18 @@ import type { BuiltInPatternId } from '../../domain/builtInPatterns';
 import { useColors } from '../../theme/useColors';
 import { PatternThumbnail } from './PatternThumbnail';
 
+export type PatternTriple = [
+  left: BuiltInPatternId,
+  center: BuiltInPatternId,
+  right: BuiltInPatternId,
+];
+
 interface PatternFanProps {
-  patternIds: [left: BuiltInPatternId, center: BuiltInPatternId, right: BuiltInPatternId];
+  patternIds: PatternTriple;
   cardWidth: number;
 }
 
-/** Three patterns spread like playing cards. */
+/** Three overlapping thumbnails, the outer two rotated away from the center. */
 export function PatternFan({ patternIds, cardWidth }: PatternFanProps): ReactNode {
   const colors = useColors();
   const radius = cardWidth * 0.2;

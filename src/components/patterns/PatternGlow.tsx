@@ -15,7 +15,7 @@ export function PatternGlow({ backgroundColor }: { backgroundColor: string }): R
   return (
     <View aria-hidden onLayout={onLayout} style={[StyleSheet.absoluteFill, styles.glow]}>
       {size.width > 0 && (
-        <Svg width={size.width} height={size.height}>
+        <Svg width="100%" height="100%">
           <Defs>
             <RadialGradient id={gradientId}>
               <Stop offset={0.35} stopColor={backgroundColor} stopOpacity={0} />

@@ -51,7 +51,8 @@ export function PatternLayer({ overlay }: { overlay: OverlayState }): ReactNode 
   return (
     <View aria-hidden onLayout={onLayout} style={[StyleSheet.absoluteFill, styles.layer]}>
       {size.width > 0 && (
-        <Svg width={size.width} height={size.height}>
+        // `Svg` truncates a numeric size to whole dp, which would leave an edge uncovered.
+        <Svg width="100%" height="100%">
           <PatternFill overlay={overlay} size={size} />
         </Svg>
       )}

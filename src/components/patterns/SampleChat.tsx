@@ -34,8 +34,8 @@ export function SampleChat({ overlay, tone, isOnlookerView }: SampleChatProps): 
     <View aria-hidden onLayout={onLayout} style={[StyleSheet.absoluteFill, { backgroundColor }]}>
       {size.width > 0 && (
         <Svg
-          width={size.width}
-          height={size.height}
+          width="100%"
+          height="100%"
           viewBox={`0 0 ${size.width * pixelRatio} ${size.height * pixelRatio}`}
         >
           <Defs>

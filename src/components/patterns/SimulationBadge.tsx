@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Text } from '../Text';
 
-/** Marks a picture of what an onlooker sees, in the bottom right corner of its parent. */
+/** Marks an image of what an onlooker sees, in the bottom right corner of its parent. */
 export function SimulationBadge(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();

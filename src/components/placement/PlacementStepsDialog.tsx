@@ -7,12 +7,13 @@ import { useColors } from '../../theme/useColors';
 import { Dialog } from '../feedback/Dialog';
 import { Icon, type IconName } from '../Icon';
 import { NumberedSteps } from '../layout/NumberedSteps';
+import { useCompactLayout } from '../layout/useCompactLayout';
 import { Mark } from '../Mark';
 
 export type PlaceableControl = 'quickSettingsTile' | 'widget';
 
-/** The neighbours of our control in each picture. Null marks its own position. */
-const PICTURE_ICONS: Record<PlaceableControl, (IconName | null)[]> = {
+/** The icon of each cell. Null marks the cell of our control. */
+const ILLUSTRATION_ICONS: Record<PlaceableControl, (IconName | null)[]> = {
   quickSettingsTile: ['wifi', 'bluetooth', null, 'flashlight'],
   widget: ['email', 'map-marker', 'music', 'image', 'phone', null, 'camera', 'message'],
 };
@@ -24,31 +25,13 @@ interface PlacementStepsDialogProps {
 
 export function PlacementStepsDialog({ control, onClose }: PlacementStepsDialogProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
-  const cellStyle = control === 'widget' ? styles.homeScreenCell : styles.tileCell;
+  const { isShortLandscape } = useCompactLayout();
   return (
     <Dialog
       title={t(`controls.${control}.stepsTitle`)}
       dismissAction={{ label: t('common.done'), onPress: onClose }}
     >
-      <View aria-hidden style={[styles.picture, { backgroundColor: colors.surface }]}>
-        {PICTURE_ICONS[control].map((icon) => (
-          <View
-            key={icon}
-            style={[
-              styles.cell,
-              cellStyle,
-              { backgroundColor: icon ? colors.surfaceContainerHigh : colors.primary },
-            ]}
-          >
-            {icon ? (
-              <Icon name={icon} color="outline" size={20} />
-            ) : (
-              <Mark status="on" size={24} color={colors.onPrimary} />
-            )}
-          </View>
-        ))}
-      </View>
+      {!isShortLandscape && <ControlIllustration control={control} />}
       <NumberedSteps
         steps={[
           t(`controls.${control}.step1`),
@@ -60,8 +43,33 @@ export function PlacementStepsDialog({ control, onClose }: PlacementStepsDialogP
   );
 }
 
+function ControlIllustration({ control }: { control: PlaceableControl }): ReactNode {
+  const colors = useColors();
+  const cellStyle = control === 'widget' ? styles.homeScreenCell : styles.tileCell;
+  return (
+    <View aria-hidden style={[styles.illustration, { backgroundColor: colors.surface }]}>
+      {ILLUSTRATION_ICONS[control].map((icon) => (
+        <View
+          key={icon}
+          style={[
+            styles.cell,
+            cellStyle,
+            { backgroundColor: icon ? colors.surfaceContainerHigh : colors.primary },
+          ]}
+        >
+          {icon ? (
+            <Icon name={icon} color="outline" size={20} />
+          ) : (
+            <Mark status="on" size={24} color={colors.onPrimary} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  picture: {
+  illustration: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -22,7 +22,7 @@ export function PresetNameDialog({ title, preset, onClose }: PresetNameDialogPro
   const presets = useSettings((settings) => settings.presets);
   const [name, setName] = useState(preset.name);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [obstacle, setObstacle] = useState<'duplicate' | 'limit' | null>(null);
+  const [saveConflict, setSaveConflict] = useState<'duplicate' | 'limit' | null>(null);
   const otherPresets = presets.filter(({ id }) => id !== preset.id);
   const duplicate = findPresetByName(otherPresets, name);
 
@@ -36,17 +36,17 @@ export function PresetNameDialog({ title, preset, onClose }: PresetNameDialogPro
   function submitName(): void {
     setWasSubmitted(true);
     if (findNameProblem(name) !== null) return;
-    if (duplicate) setObstacle('duplicate');
-    else if (otherPresets.length >= MAX_PRESET_COUNT) setObstacle('limit');
+    if (duplicate) setSaveConflict('duplicate');
+    else if (otherPresets.length >= MAX_PRESET_COUNT) setSaveConflict('limit');
     else savePreset();
   }
 
-  if (obstacle === 'duplicate') {
+  if (saveConflict === 'duplicate') {
     return (
       <Dialog
         title={t('presets.replace.title', { name: duplicate?.name })}
         text={t('presets.replace.text')}
-        dismissAction={{ label: t('common.back'), onPress: () => setObstacle(null) }}
+        dismissAction={{ label: t('common.back'), onPress: () => setSaveConflict(null) }}
         confirmAction={{ label: t('presets.replace.confirm'), onPress: savePreset }}
       />
     );
@@ -55,7 +55,7 @@ export function PresetNameDialog({ title, preset, onClose }: PresetNameDialogPro
     <Dialog
       hasInput
       title={title}
-      text={obstacle === 'limit' ? t('presets.limit', { max: MAX_PRESET_COUNT }) : undefined}
+      text={saveConflict === 'limit' ? t('presets.limit', { max: MAX_PRESET_COUNT }) : undefined}
       dismissAction={{ label: t('common.cancel'), onPress: () => onClose(null) }}
       confirmAction={{ label: t('common.save'), onPress: submitName }}
     >

@@ -9,7 +9,7 @@ import {
   runInAct,
 } from '../../../dev/testing/renderApp';
 
-const renderLookTab = (options) => renderOnboardedApp(options, '/appearance');
+const renderAppearanceTab = (options) => renderOnboardedApp(options, '/appearance');
 
 function dragDiagram(testId, translationX, translationY) {
   return runInAct(() =>
@@ -22,24 +22,24 @@ function dragDiagram(testId, translationX, translationY) {
 }
 
 test('stores the chosen pattern', async () => {
-  const phone = await renderLookTab();
+  const phone = await renderAppearanceTab();
   await pressControl('radio', 'Daisy');
   expect(phone.getSettings().appearance.patternId).toBe('daisy');
 });
 
 test('says that a plain colour mostly dims', async () => {
-  await renderLookTab();
+  await renderAppearanceTab();
   expect(screen.getByRole('radio', { name: /Ink/ })).toHaveTextContent(/Mostly dims/);
 });
 
 test('labels the onlooker’s view as a simulation', async () => {
-  await renderLookTab();
+  await renderAppearanceTab();
   expect(screen.getByText('Someone nearby · Simulation')).toBeOnTheScreen();
 });
 
 test('renders no thumbnail again during a slider drag', async () => {
   const customPatterns = [{ id: 'leaves', name: 'Leaves', createdAtMs: 0 }];
-  const phone = await renderLookTab({ permissions: { overlay: false } });
+  const phone = await renderAppearanceTab({ permissions: { overlay: false } });
   await runInAct(() => phone.commitSettings({ customPatterns }));
   // Each render of a custom pattern's thumbnail asks for its URI.
   const getTileUri = jest.spyOn(phone.services.patternFiles, 'getTileUri');
@@ -50,16 +50,26 @@ test('renders no thumbnail again during a slider drag', async () => {
   expect(getTileUri).not.toHaveBeenCalled();
 });
 
+test('discards the draft of a drag when the screens unmount', async () => {
+  const phone = await renderAppearanceTab();
+  await runInAct(() => phone.pressPowerButton(true));
+  await runInAct(() => phone.runtime.settingsStore.setDraft({ strength: { percent: 80 } }));
+
+  screen.unmount();
+
+  expect(phone.getOverlay().alpha).toBeCloseTo(0.285);
+});
+
 describe('size and colour', () => {
   test('has zoom 100 at the middle of its logarithmic slider', async () => {
-    const phone = await renderLookTab({ settings: { appearance: { zoomPercent: 300 } } });
+    const phone = await renderAppearanceTab({ settings: { appearance: { zoomPercent: 300 } } });
     await pressControl('tab', 'Size & colour');
     await dragSlider('Size', 0.5);
     expect(phone.getSettings().appearance.zoomPercent).toBe(100);
   });
 
   test('stores the chosen swatch', async () => {
-    const phone = await renderLookTab();
+    const phone = await renderAppearanceTab();
     await pressControl('tab', 'Size & colour');
     await pressControl('radio', 'Single');
     await pressControl('radio', 'Pink');
@@ -72,7 +82,7 @@ describe('size and colour', () => {
 
 describe('area', () => {
   test('acceptance 6: a band set to 80/30 is clamped to end at 100%', async () => {
-    const phone = await renderLookTab();
+    const phone = await renderAppearanceTab();
     await pressControl('tab', 'Area');
     await pressControl('radio', 'Band');
 
@@ -83,14 +93,14 @@ describe('area', () => {
   });
 
   test('keeps the size of a band that is dragged past the bottom edge', async () => {
-    const phone = await renderLookTab({ settings: { appearance: { coverageArea: 'band' } } });
+    const phone = await renderAppearanceTab({ settings: { appearance: { coverageArea: 'band' } } });
     await pressControl('tab', 'Area');
     await dragDiagram('region:move', 50, 500);
     expect(phone.getSettings().appearance.band).toEqual({ topPercent: 60, heightPercent: 40 });
   });
 
   test('stops the resize of a window at the smallest size', async () => {
-    const phone = await renderLookTab({
+    const phone = await renderAppearanceTab({
       settings: { appearance: { coverageArea: 'clearRegion' } },
     });
     await pressControl('tab', 'Area');
@@ -104,7 +114,7 @@ describe('area', () => {
 
 describe('brightness lock', () => {
   async function requestLockWithoutPermission() {
-    const phone = await renderLookTab({ permissions: { writeSettings: false } });
+    const phone = await renderAppearanceTab({ permissions: { writeSettings: false } });
     await pressControl('tab', 'Size & colour');
     await pressControl('switch', /Brightness lock/);
     return phone;

@@ -3,9 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Button } from '../../components/inputs/Button';
 import { IconButton } from '../../components/inputs/IconButton';
 import { StrengthSlider } from '../../components/inputs/StrengthSlider';
 import { Screen, ScreenScrollView } from '../../components/layout/Screen';
+import { SavePresetDialog } from '../../components/presets/SavePresetDialog';
 import { SPACING } from '../../theme/tokens';
 import { BrightnessSection } from './BrightnessSection';
 import { ColorSection } from './ColorSection';
@@ -14,7 +16,6 @@ import { GeometrySection } from './GeometrySection';
 import { LivePreviewBar, ShowOverlayButton } from './LivePreviewControls';
 import { PanelTabs, type PanelName } from './PanelTabs';
 import { PatternGrid } from './PatternGrid';
-import { SavePresetButton } from './SavePresetButton';
 import { useLivePreview } from './useLivePreview';
 import { useSampleTone } from './useSampleTone';
 import { ViewComparison } from './ViewComparison';
@@ -26,6 +27,7 @@ export function AppearanceScreen(): ReactNode {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const [panelName, setPanelName] = useState<PanelName>('pattern');
+  const [isSavingPreset, setIsSavingPreset] = useState(false);
   const { tone, toneButton } = useSampleTone();
   useLivePreview();
 
@@ -38,6 +40,14 @@ export function AppearanceScreen(): ReactNode {
     </View>
   );
   const scrollingPreview = !isPinned && preview;
+  const savePresetButton = (
+    <Button
+      variant="filled"
+      icon="bookmark-plus-outline"
+      label={t('presets.saveAs')}
+      onPress={() => setIsSavingPreset(true)}
+    />
+  );
 
   return (
     <Screen
@@ -50,33 +60,37 @@ export function AppearanceScreen(): ReactNode {
           <IconButton
             icon="bookmark-multiple-outline"
             label={t('presets.title')}
-            onPress={() => router.push('/presets')}
+            onPress={() => router.navigate('/presets')}
           />
         </>
       }
     >
       {isPinned && preview}
       {panelName === 'pattern' ? (
-        <PatternGrid header={scrollingPreview} />
+        <PatternGrid header={scrollingPreview} footer={savePresetButton} />
       ) : (
         <ScreenScrollView key={panelName}>
           {scrollingPreview}
           <View style={[styles.sections, isPinned && styles.sectionsUnderTabs]}>
-            {panelName === 'style' ? (
-              <>
-                <GeometrySection />
-                <ColorSection />
-                <BrightnessSection />
-              </>
-            ) : (
-              <CoverageSection />
-            )}
-            <SavePresetButton />
+            {panelName === 'style' ? <StyleSections /> : <CoverageSection />}
+            {savePresetButton}
           </View>
         </ScreenScrollView>
       )}
       <LivePreviewBar />
+      {/* Outside the list: Android detaches a footer that the keyboard hides, with its dialog. */}
+      {isSavingPreset && <SavePresetDialog onClose={() => setIsSavingPreset(false)} />}
     </Screen>
+  );
+}
+
+function StyleSections(): ReactNode {
+  return (
+    <>
+      <GeometrySection />
+      <ColorSection />
+      <BrightnessSection />
+    </>
   );
 }
 

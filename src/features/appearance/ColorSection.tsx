@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useSettings, useSettingsStore } from '../../components/context/AppContext';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { OptionGrid } from '../../components/layout/OptionGrid';
 import { Section } from '../../components/layout/Section';
 import { COLOR_MODES } from '../../domain/appearance';
 import { MONO_SWATCHES } from '../../theme/colors';
@@ -27,11 +28,11 @@ export function ColorSection(): ReactNode {
         onSelect={(colorMode) => settingsStore.commit({ appearance: { colorMode } })}
       />
       {selectedMode === 'mono' && (
-        <View role="radiogroup" style={styles.swatches}>
+        <OptionGrid minCellWidth={MIN_TOUCH_SIZE}>
           {SWATCH_NAMES.map((name) => (
             <Swatch key={name} name={name} />
           ))}
-        </View>
+        </OptionGrid>
       )}
     </Section>
   );
@@ -62,8 +63,8 @@ function Swatch({ name }: { name: SwatchName }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
   ring: {
+    alignSelf: 'center',
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     padding: 2,

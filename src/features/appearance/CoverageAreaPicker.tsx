@@ -6,7 +6,7 @@ import { useSettings, useSettingsStore } from '../../components/context/AppConte
 import { Text } from '../../components/Text';
 import { COVERAGE_AREAS, getCoveredRectangles, type CoverageArea } from '../../domain/coverage';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { CoveredRectangles } from './CoveredRectangles';
 
@@ -43,7 +43,12 @@ function AreaOption({ coverageArea }: { coverageArea: CoverageArea }): ReactNode
           color={isSelected ? colors.primary : colors.outlineVariant}
         />
       </View>
-      <Text variant="labelMedium" color={isSelected ? 'primary' : 'onSurfaceVariant'} isCentered>
+      <Text
+        variant="labelMedium"
+        color={isSelected ? 'primary' : 'onSurfaceVariant'}
+        isCentered
+        style={styles.label}
+      >
         {t(`appearance.coverageArea.${coverageArea}`)}
       </Text>
     </Pressable>
@@ -52,7 +57,8 @@ function AreaOption({ coverageArea }: { coverageArea: CoverageArea }): ReactNode
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACING.sm },
-  option: { flexGrow: 1, minWidth: 48, alignItems: 'center', gap: SPACING.xs },
+  option: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', gap: SPACING.xs },
+  label: { marginHorizontal: SPACING.xxs },
   pressed: { opacity: 0.7 },
   phone: { width: 40, height: 68, borderWidth: 2, borderRadius: 10, overflow: 'hidden' },
 });

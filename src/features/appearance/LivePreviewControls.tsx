@@ -7,14 +7,9 @@ import { Button, type Action } from '../../components/inputs/Button';
 import { IconButton } from '../../components/inputs/IconButton';
 import { Text } from '../../components/Text';
 import { isOnOrPeeking } from '../../domain/filterState';
-import type { PreviewMode } from '../../runtime/runtimeState';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-
-export function useSetPreviewMode(): (previewMode: PreviewMode) => void {
-  const runtime = useRuntime();
-  return (previewMode) => runtime.send({ type: 'previewModeChanged', previewMode });
-}
+import { useSetPreviewMode } from './useSetPreviewMode';
 
 /** Starts the live preview without an edit, or again after it was stopped. */
 export function ShowOverlayButton(): ReactNode {
@@ -42,25 +37,25 @@ export function LivePreviewBar(): ReactNode {
   const previewMode = useSnapshot((snapshot) => snapshot.previewMode);
   const isOn = useSnapshot(({ filter }) => isOnOrPeeking(filter));
 
-  function keepOn(): void {
+  function turnFilterOn(): void {
     runtime.send({ type: 'powerButtonPressed', isOn: true });
     setPreviewMode('none');
   }
 
   if (previewMode === 'live' && !isOn) {
     return (
-      <Bar
+      <ActionBar
         text={t('appearance.live.title')}
         actions={[
           { label: t('appearance.live.stop'), onPress: () => setPreviewMode('simulation') },
-          { label: t('appearance.live.keepOn'), onPress: keepOn },
+          { label: t('appearance.live.keepOn'), onPress: turnFilterOn },
         ]}
       />
     );
   }
   if (previewMode === 'simulation' && isOn) {
     return (
-      <Bar
+      <ActionBar
         text={t('appearance.live.withheld')}
         actions={[{ label: t('appearance.live.restore'), onPress: () => setPreviewMode('none') }]}
       />
@@ -69,10 +64,14 @@ export function LivePreviewBar(): ReactNode {
   return null;
 }
 
-function Bar({ text, actions }: { text: string; actions: Action[] }): ReactNode {
+function ActionBar({ text, actions }: { text: string; actions: Action[] }): ReactNode {
   const colors = useColors();
   return (
-    <View aria-live="polite" style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
+    >
       <Text variant="titleSmall" color="inverseOnSurface" style={styles.text}>
         {text}
       </Text>

@@ -1,15 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyState, ERROR_PATTERN_IDS } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
-import { goBack, Screen, ScreenScrollView } from '../../components/layout/Screen';
+import { goBack } from '../../components/layout/goBack';
+import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { PatternForm } from './PatternForm';
 import { usePickedImage } from './usePickedImage';
 
 export function PatternEditorScreen(): ReactNode {
   const { t } = useTranslation();
-  const { result, pickAgain } = usePickedImage();
+  const { result, pickImage } = usePickedImage();
   useEffect(() => {
     if (result?.outcome === 'cancelled') goBack();
   }, [result]);
@@ -20,10 +21,10 @@ export function PatternEditorScreen(): ReactNode {
       <ScreenScrollView>
         {result?.outcome === 'failed' ? (
           <EmptyState
-            patternIds={['triangles', 'maze', 'pebbles']}
+            patternIds={ERROR_PATTERN_IDS}
             title={t('appearance.editor.pickFailed')}
             text={t(`appearance.imageFailure.${result.cause}`)}
-            action={{ label: t('appearance.editor.pickAgain'), onPress: pickAgain }}
+            action={{ label: t('appearance.editor.pickAgain'), onPress: pickImage }}
           />
         ) : (
           <LoadingState text={t('appearance.editor.picking')} />

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices, useSettings, useSettingsStore } from '../../components/context/AppContext';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
+import { ErrorText } from '../../components/feedback/ErrorText';
 import { Button } from '../../components/inputs/Button';
 import { NameField } from '../../components/inputs/NameField';
 import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { Footnote } from '../../components/layout/Section';
 import { usePreviewOverlay } from '../../components/patterns/usePreviewOverlay';
-import { Text } from '../../components/Text';
 import { findNameProblem, normalizeName } from '../../domain/itemName';
 import { getTurnOnStrength } from '../../domain/strength';
 import type { ImageFailureCause } from '../../services/services';
@@ -17,7 +17,7 @@ import { SamplePage } from './SamplePage';
 import { useSampleTone } from './useSampleTone';
 import { useSimulationMode } from './useSimulationMode';
 
-/** Shows a cropped picture tiled over text, and saves it as a named pattern. */
+/** Shows a cropped image tiled over text, and saves it as a named pattern. */
 export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
   const { t } = useTranslation();
   const { patternFiles, clock } = useServices();
@@ -37,6 +37,7 @@ export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
   async function savePattern(): Promise<void> {
     if (phase !== 'editing' || findNameProblem(name) !== null) return;
     setPhase('saving');
+    setFailureCause(null);
     const pattern = { id: nanoid(), name: normalizeName(name), createdAtMs: clock.getNowMs() };
     const result = await patternFiles.saveTile(pattern.id, imageUri);
     if (result.outcome === 'failed') {
@@ -59,9 +60,7 @@ export function PatternForm({ imageUri }: { imageUri: string }): ReactNode {
         <>
           <NameField name={name} wasSubmitted onChange={setName} onSubmit={submitForm} />
           {failureCause && (
-            <Text variant="bodyMedium" color="error" role="alert" isCentered>
-              {t(`appearance.imageFailure.${failureCause}`)}
-            </Text>
+            <ErrorText isCentered text={t(`appearance.imageFailure.${failureCause}`)} />
           )}
           <Button
             variant="filled"

@@ -2,25 +2,29 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSettings } from '../../components/context/AppContext';
 import { useShowMessage } from '../../components/feedback/MessageHost';
 import { Button } from '../../components/inputs/Button';
 import { SCREEN_CONTENT_STYLE } from '../../components/layout/Screen';
 import { Footnote } from '../../components/layout/Section';
+import { useContentWidth } from '../../components/layout/useContentWidth';
 import { BUILT_IN_PATTERN_IDS } from '../../domain/builtInPatterns';
 import { MAX_CUSTOM_PATTERN_COUNT } from '../../domain/customPattern';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { DeletePatternDialog } from './DeletePatternDialog';
 import { AddPatternCell, PatternCell, type PatternChoice } from './PatternCell';
-import { SavePresetButton } from './SavePresetButton';
 
 const MIN_CELL_WIDTH = 80;
 const GAP = SPACING.sm;
 
-/** `header` scrolls with the grid. */
-export function PatternGrid({ header }: { header: ReactNode }): ReactNode {
+interface PatternGridProps {
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** `header` and `footer` scroll with the grid. */
+export function PatternGrid({ header, footer }: PatternGridProps): ReactNode {
   const { t } = useTranslation();
   const showMessage = useShowMessage();
   const { columnCount, cellSize } = useGridLayout();
@@ -33,7 +37,7 @@ export function PatternGrid({ header }: { header: ReactNode }): ReactNode {
   ];
 
   function addPattern(): void {
-    if (customPatterns.length < MAX_CUSTOM_PATTERN_COUNT) router.push('/pattern-editor');
+    if (customPatterns.length < MAX_CUSTOM_PATTERN_COUNT) router.navigate('/pattern-editor');
     else showMessage({ text: t('appearance.patternLimit', { max: MAX_CUSTOM_PATTERN_COUNT }) });
   }
 
@@ -61,14 +65,14 @@ export function PatternGrid({ header }: { header: ReactNode }): ReactNode {
               variant="text"
               icon="eye-check-outline"
               label={t('appearance.calibration.title')}
-              onPress={() => router.push('/strength-calibration')}
+              onPress={() => router.navigate('/strength-calibration')}
             />
           </View>
         }
         ListFooterComponent={
           <View style={styles.footer}>
             <Footnote text={t('appearance.plainColorsNote')} />
-            <SavePresetButton />
+            {footer}
           </View>
         }
       />
@@ -80,11 +84,8 @@ export function PatternGrid({ header }: { header: ReactNode }): ReactNode {
 }
 
 function useGridLayout(): { columnCount: number; cellSize: number } {
-  const { width, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const contentWidth =
-    Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -
-    2 * SCREEN_CONTENT_STYLE.paddingHorizontal;
+  const { fontScale } = useWindowDimensions();
+  const contentWidth = useContentWidth();
   const minCellWidth = MIN_CELL_WIDTH * Math.max(1, fontScale);
   const columnCount = Math.max(2, Math.floor((contentWidth + GAP) / (minCellWidth + GAP)));
   return { columnCount, cellSize: (contentWidth + GAP) / columnCount - GAP };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { useSettings, useSettingsStore } from '../../components/context/AppContext';
+import { useDraftCleanup } from '../../components/context/useDraftCleanup';
 import { Icon } from '../../components/Icon';
 import { getCoveredRectangles, moveClearRegion, type ClearRegion } from '../../domain/coverage';
 import type { SettingsChange } from '../../domain/settings';
@@ -14,7 +15,7 @@ import { getRegion, getRegionChange, type RegionArea } from './editableRegion';
 const DISPLAY_WIDTH = 96;
 const DISPLAY_HEIGHT = 208;
 const FRAME_WIDTH = 4;
-/** Room around the phone for the resize handle, which Android would not let take touches outside. */
+/** Keeps the resize handle inside the bounds of the diagram. */
 const MARGIN = 16;
 
 /** Applies a drag, measured in percent of the display, to the region from before the drag. */
@@ -74,6 +75,7 @@ export function RegionDiagram({ area }: { area: RegionArea }): ReactNode {
 
 function useRegionDrag(area: RegionArea, editRegion: EditRegion): PanGesture {
   const settingsStore = useSettingsStore();
+  useDraftCleanup();
 
   function getChange(drag: { translationX: number; translationY: number }): SettingsChange {
     const region = getRegion(settingsStore.getState().committed.appearance, area);

@@ -5,8 +5,9 @@ import { useSettings, useSettingsStore } from '../../components/context/AppConte
 import { Button } from '../../components/inputs/Button';
 import { Slider } from '../../components/inputs/Slider';
 import { useStrengthLimitMarker } from '../../components/inputs/StrengthSlider';
+import { goBack } from '../../components/layout/goBack';
 import { NumberedSteps } from '../../components/layout/NumberedSteps';
-import { goBack, Screen, ScreenScrollView } from '../../components/layout/Screen';
+import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { Footnote } from '../../components/layout/Section';
 import { usePreviewOverlay } from '../../components/patterns/usePreviewOverlay';
 import { getStrengthChange } from '../../domain/settings';

@@ -12,7 +12,7 @@ import { clampToRange } from '../../domain/range';
 import type { PageTone } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { useSetPreviewMode } from './LivePreviewControls';
+import { useSetPreviewMode } from './useSetPreviewMode';
 
 /** The same sample as the owner sees it and as an onlooker would. */
 export function ViewComparison({ tone }: { tone: PageTone }): ReactNode {

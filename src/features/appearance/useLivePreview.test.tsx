@@ -53,6 +53,12 @@ test('ends when the app leaves the foreground', async () => {
   expect(phone.getOverlay()).toBeNull();
 });
 
+test('ends when the activity is destroyed', async () => {
+  const phone = await startLivePreview();
+  screen.unmount();
+  expect(phone.getOverlay()).toBeNull();
+});
+
 describe('while the filter is on', () => {
   async function showSimulation() {
     const phone = await renderOnboardedApp({}, '/appearance');

@@ -7,7 +7,7 @@ import type { PickResult } from '../../services/services';
 interface PickedImage {
   /** Null while the first pick is open. */
   result: PickResult | null;
-  pickAgain(): void;
+  pickImage(): void;
 }
 
 /** Opens the picker on mount, and deletes its temporary files on unmount. */
@@ -30,5 +30,5 @@ export function usePickedImage(): PickedImage {
     };
   }, [imagePicker, crashReporter]);
 
-  return { result, pickAgain: pickImage };
+  return { result, pickImage };
 }

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { useSettings } from '../../components/context/AppContext';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyState, ERROR_PATTERN_IDS } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../components/layout/Screen';
 import { Footnote, SectionTitle } from '../../components/layout/Section';
@@ -12,6 +12,7 @@ import { searchApps } from '../../domain/appSearch';
 import type { InstalledApp } from '../../services/nativeContract';
 import { SPACING } from '../../theme/tokens';
 import { AppRow, type AppListName } from './AppRow';
+import { formatAppCount } from './formatAppCount';
 import { useAppIndex } from './useAppIndex';
 
 export function ChosenAppsScreen(): ReactNode {
@@ -29,20 +30,19 @@ function AppPicker({ listName }: { listName: AppListName }): ReactNode {
   const packageNames = useSettings(({ automation }) => automation[listName]);
   const isSuggested = (app: InstalledApp): boolean =>
     listName === 'excludedPackageNames' && app.role !== null;
-  const { result, reload } = useAppIndex(
+  const { result, reloadApps } = useAppIndex(
     (app) => packageNames.includes(app.packageName) || isSuggested(app),
   );
   const apps = result.phase === 'loaded' ? searchApps(result.index, query) : [];
-  const count = packageNames.length;
 
   const placeholders = {
     loading: <LoadingState text={t('automation.picker.loading')} />,
     failed: (
       <EmptyState
-        patternIds={['triangles', 'maze', 'pebbles']}
+        patternIds={ERROR_PATTERN_IDS}
         title={t('automation.picker.failedTitle')}
         text={t('automation.picker.failedText')}
-        action={{ label: t('common.tryAgain'), onPress: reload }}
+        action={{ label: t('common.tryAgain'), onPress: reloadApps }}
       />
     ),
     loaded: (
@@ -88,11 +88,7 @@ function AppPicker({ listName }: { listName: AppListName }): ReactNode {
             <View style={styles.header}>
               <Footnote text={t(`automation.picker.${listName}.text`)} />
               <Footnote text={t('automation.picker.workProfile')} />
-              <SectionTitle
-                title={
-                  count === 0 ? t('automation.apps.none') : t('automation.apps.count', { count })
-                }
-              />
+              <SectionTitle title={formatAppCount(packageNames.length, t)} />
             </View>
           ) : null
         }

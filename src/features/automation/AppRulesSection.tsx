@@ -11,6 +11,7 @@ import { UsageAccessRevokedNotice } from '../../components/feedback/UsageAccessR
 import { Group } from '../../components/layout/Group';
 import { LinkRow, SwitchRow } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { formatAppCount } from './formatAppCount';
 
 type AppRule = 'perApp' | 'exclusion';
 
@@ -26,12 +27,12 @@ export function AppRulesSection(): ReactNode {
 
   function openRule(rule: AppRule): void {
     setPendingRule(null);
-    if (rule === 'exclusion') return router.push('/excluded-apps');
+    if (rule === 'exclusion') return router.navigate('/excluded-apps');
     settingsStore.commit({
       automation: { isPerAppEnabled: true },
       hints: { wasUsageAccessRevoked: false },
     });
-    router.push('/chosen-apps');
+    router.navigate('/chosen-apps');
   }
 
   function cancelRequest(): void {
@@ -40,8 +41,6 @@ export function AppRulesSection(): ReactNode {
   }
 
   const requestRule = hasUsageAccess ? openRule : setPendingRule;
-  const describeApps = ({ length: count }: string[]): string =>
-    count === 0 ? t('automation.apps.none') : t('automation.apps.count', { count });
   const areExclusionsInactive = !hasUsageAccess && automation.excludedPackageNames.length > 0;
 
   return (
@@ -62,14 +61,14 @@ export function AppRulesSection(): ReactNode {
           <LinkRow
             leading="format-list-checks"
             title={t('automation.picker.chosenPackageNames.title')}
-            description={describeApps(automation.chosenPackageNames)}
-            onPress={() => router.push('/chosen-apps')}
+            description={formatAppCount(automation.chosenPackageNames.length, t)}
+            onPress={() => router.navigate('/chosen-apps')}
           />
         )}
         <LinkRow
           leading="shield-off-outline"
           title={t('automation.picker.excludedPackageNames.title')}
-          description={describeApps(automation.excludedPackageNames)}
+          description={formatAppCount(automation.excludedPackageNames.length, t)}
           onPress={() => requestRule('exclusion')}
         />
       </Group>

@@ -32,7 +32,7 @@ export function BatteryNotice(): ReactNode {
   );
   if (!isVisible) return null;
   return (
-    <ScrollView style={styles.frame} contentContainerStyle={styles.content}>
+    <ScrollView persistentScrollbar style={styles.frame} contentContainerStyle={styles.content}>
       <Notice
         icon="battery-clock-outline"
         title={t('automation.battery.title')}
@@ -48,6 +48,6 @@ export function BatteryNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 0, maxHeight: '50%' },
+  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   content: { padding: SPACING.sm },
 });

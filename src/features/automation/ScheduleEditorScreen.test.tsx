@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, renderOnboardedApp, runInAct } from '../../../dev/testing/renderApp';
 import { createSchedule, NIGHT_SCHEDULE } from '../../../dev/testing/sampleSettings';
@@ -14,6 +14,17 @@ async function addSchedule() {
 
 test('has an empty state', async () => {
   await renderSchedules();
+  expect(screen.getByRole('heading', { name: 'No schedules' })).toBeOnTheScreen();
+});
+
+test('opens one editor on a double tap', async () => {
+  await renderSchedules();
+  const button = screen.getByRole('button', { name: 'Add schedule' });
+  await runInAct(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await pressControl('button', 'Back');
   expect(screen.getByRole('heading', { name: 'No schedules' })).toBeOnTheScreen();
 });
 

@@ -71,7 +71,7 @@ export function ScheduleEditorScreen(): ReactNode {
         <ScheduleTimes schedule={schedule} onChange={setSchedule} />
         <Section title={t('automation.editor.days')}>
           <WeekdayChips
-            chosenIndexes={schedule.weekdays}
+            selectedIndexes={schedule.weekdays}
             onChange={(weekdays) => setSchedule({ ...schedule, weekdays })}
           />
         </Section>

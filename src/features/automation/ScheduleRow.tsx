@@ -29,15 +29,17 @@ export const ScheduleRow = memo(function ScheduleRow({
     start: formatTimeOfDay(schedule.startTime, timeFormat),
     end: formatTimeOfDay(schedule.endTime, timeFormat),
   });
-  const chosenWeekdays = weekdays.filter(({ index }) => schedule.weekdays.includes(index));
-  const label = [times, ...chosenWeekdays.map(({ longName }) => longName)].join(', ');
+  const selectedWeekdays = weekdays.filter(({ index }) => schedule.weekdays.includes(index));
+  const label = [times, ...selectedWeekdays.map(({ longName }) => longName)].join(', ');
 
   return (
     <View style={[styles.surface, { backgroundColor: colors.surfaceContainer }]}>
       <TouchableRipple
         role="button"
         aria-label={label}
-        onPress={() => router.push({ pathname: '/schedule-editor', params: { id: schedule.id } })}
+        onPress={() =>
+          router.navigate({ pathname: '/schedule-editor', params: { id: schedule.id } })
+        }
       >
         <View style={styles.content}>
           <View style={styles.times}>
@@ -56,7 +58,7 @@ export const ScheduleRow = memo(function ScheduleRow({
               <WeekdayDot
                 key={weekday.index}
                 name={weekday.narrowName}
-                isChosen={chosenWeekdays.includes(weekday)}
+                isSelected={selectedWeekdays.includes(weekday)}
               />
             ))}
           </View>
@@ -73,14 +75,14 @@ export const ScheduleRow = memo(function ScheduleRow({
   );
 });
 
-function WeekdayDot({ name, isChosen }: { name: string; isChosen: boolean }): ReactNode {
+function WeekdayDot({ name, isSelected }: { name: string; isSelected: boolean }): ReactNode {
   const colors = useColors();
-  const backgroundColor = isChosen ? colors.secondaryContainer : colors.surfaceContainer;
+  const backgroundColor = isSelected ? colors.secondaryContainer : colors.surfaceContainer;
   return (
     <View style={[styles.weekday, { backgroundColor }]}>
       <Text
-        variant={isChosen ? 'labelMedium' : 'bodySmall'}
-        color={isChosen ? 'primary' : 'onSurfaceVariant'}
+        variant={isSelected ? 'labelMedium' : 'bodySmall'}
+        color={isSelected ? 'primary' : 'onSurfaceVariant'}
         maxFontSizeMultiplier={1.4}
       >
         {name}

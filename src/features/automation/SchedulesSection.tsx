@@ -24,7 +24,7 @@ export function SchedulesSection(): ReactNode {
   const isInexact = useSnapshot(lacksExactAlarms);
 
   function addSchedule(): void {
-    if (schedules.length < MAX_SCHEDULE_COUNT) router.push('/schedule-editor');
+    if (schedules.length < MAX_SCHEDULE_COUNT) router.navigate('/schedule-editor');
     else showMessage({ text: t('automation.schedules.limit', { max: MAX_SCHEDULE_COUNT }) });
   }
 

@@ -41,7 +41,7 @@ export function TiltGauge(): ReactNode {
   const runtime = useRuntime();
   const thresholdDegrees = useSettings(({ automation }) => automation.tiltThresholdDegrees);
   const deviationDegrees = useSnapshot(selectDeviationDegrees);
-  const isHiding = useSnapshot(({ tilt }) => isTilted(tilt));
+  const isPastThreshold = useSnapshot(({ tilt }) => isTilted(tilt));
   useVisibleEffect(
     useCallback(() => {
       runtime.send({ type: 'tiltGaugeChanged', isVisible: true });
@@ -51,7 +51,7 @@ export function TiltGauge(): ReactNode {
 
   const arc = { fill: 'none', strokeWidth: ARC_WIDTH, strokeLinecap: 'butt' } as const;
   const tip = getDialPoint(deviationDegrees, RADIUS - ARC_WIDTH);
-  const needleColor = isHiding ? colors.primary : colors.onSurface;
+  const needleColor = isPastThreshold ? colors.primary : colors.onSurface;
   return (
     <View accessible style={styles.gauge}>
       <Svg width={2 * CENTER} height={CENTER + 6}>
@@ -84,13 +84,13 @@ export function TiltGauge(): ReactNode {
       <View style={styles.texts}>
         <Text
           variant="titleLarge"
-          color={isHiding ? 'primary' : 'onSurface'}
+          color={isPastThreshold ? 'primary' : 'onSurface'}
           style={TABULAR_DIGITS}
         >
           {t('common.degrees', { value: Math.abs(deviationDegrees) })}
         </Text>
         <Text variant="bodyMedium" color="onSurfaceVariant">
-          {t(isHiding ? 'automation.tilt.hiding' : 'automation.tilt.tryIt')}
+          {t(isPastThreshold ? 'automation.tilt.hiding' : 'automation.tilt.tryIt')}
         </Text>
       </View>
     </View>

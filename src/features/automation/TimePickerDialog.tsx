@@ -1,37 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  de,
-  en,
-  es,
-  fr,
-  ja,
-  ko,
-  pt,
-  registerTranslation,
-  TimePicker,
-  zh,
-} from 'react-native-paper-dates';
+import { TimePicker } from 'react-native-paper-dates';
 
 import { useTimeFormat } from '../../components/context/useTimeFormat';
 import { Dialog } from '../../components/feedback/Dialog';
 import { IconButton } from '../../components/inputs/IconButton';
-import { LANGUAGES, type Language } from '../../domain/settings';
 import { MINUTES_PER_DAY, parseTimeOfDay, serializeTimeOfDay } from '../../domain/time';
 import { SPACING } from '../../theme/tokens';
-
-const PICKER_TRANSLATIONS: Record<Language, typeof en> = {
-  en,
-  de,
-  es,
-  fr,
-  'pt-BR': pt,
-  ja,
-  ko,
-  'zh-Hans': zh,
-};
-for (const language of LANGUAGES) registerTranslation(language, PICKER_TRANSLATIONS[language]);
+import { createTimeEntry, parseTimeEntry, type TimeEntry } from './timeEntry';
+import { TimeEntryFields } from './TimeEntryFields';
 
 interface TimePickerDialogProps {
   title: string;
@@ -49,48 +27,73 @@ export function TimePickerDialog({
 }: TimePickerDialogProps): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const { language, uses24HourClock } = useTimeFormat();
-  const [minuteOfDay, setMinuteOfDay] = useState(parseTimeOfDay(initialTime));
-  const [focusedField, setFocusedField] = useState<'hours' | 'minutes'>('hours');
-  const [isTyping, setIsTyping] = useState(false);
+  const { uses24HourClock } = useTimeFormat();
+  const [dialMinuteOfDay, setDialMinuteOfDay] = useState(parseTimeOfDay(initialTime));
+  /** Null while the dial is shown. */
+  const [entry, setEntry] = useState<TimeEntry | null>(null);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const minuteOfDay = entry ? parseTimeEntry(entry) : dialMinuteOfDay;
+
+  function toggleInputMode(): void {
+    setDialMinuteOfDay(minuteOfDay ?? dialMinuteOfDay);
+    setEntry(entry ? null : createTimeEntry(dialMinuteOfDay, uses24HourClock));
+  }
+
+  function submitTime(): void {
+    if (minuteOfDay === null) setWasSubmitted(true);
+    else onClose(serializeTimeOfDay(minuteOfDay));
+  }
 
   return (
     <Dialog
       hasInput
-      isWide={width > height}
+      isWide={width > height && !entry}
       title={title}
       leadingAction={
         <IconButton
-          icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
-          label={t(isTyping ? 'automation.editor.useDial' : 'automation.editor.useKeyboard')}
-          onPress={() => setIsTyping(!isTyping)}
+          icon={entry ? 'clock-outline' : 'keyboard-outline'}
+          label={t(entry ? 'automation.editor.useDial' : 'automation.editor.useKeyboard')}
+          onPress={toggleInputMode}
         />
       }
       dismissAction={{ label: t('common.cancel'), onPress: () => onClose(null) }}
-      confirmAction={{
-        label: t('common.ok'),
-        onPress: () => onClose(serializeTimeOfDay(minuteOfDay)),
-      }}
+      confirmAction={{ label: t('common.ok'), onPress: submitTime }}
     >
-      <View style={styles.picker}>
-        <TimePicker
-          locale={language}
-          use24HourClock={uses24HourClock}
-          inputType={isTyping ? 'keyboard' : 'picker'}
-          hours={Math.floor(minuteOfDay / 60)}
-          minutes={minuteOfDay % 60}
-          focused={focusedField}
-          onFocusInput={setFocusedField}
-          onChange={({ hours, minutes, focused }) => {
-            setMinuteOfDay((hours * 60 + minutes) % MINUTES_PER_DAY);
-            if (focused) setFocusedField(focused);
-          }}
-        />
-      </View>
+      {entry ? (
+        <TimeEntryFields entry={entry} wasSubmitted={wasSubmitted} onChange={setEntry} />
+      ) : (
+        <TimeDial minuteOfDay={dialMinuteOfDay} onChange={setDialMinuteOfDay} />
+      )}
     </Dialog>
   );
 }
 
+interface TimeDialProps {
+  minuteOfDay: number;
+  onChange(minuteOfDay: number): void;
+}
+
+function TimeDial({ minuteOfDay, onChange }: TimeDialProps): ReactNode {
+  const { uses24HourClock } = useTimeFormat();
+  const [focusedField, setFocusedField] = useState<'hours' | 'minutes'>('hours');
+  return (
+    <View style={styles.dial}>
+      <TimePicker
+        use24HourClock={uses24HourClock}
+        inputType="picker"
+        hours={Math.floor(minuteOfDay / 60)}
+        minutes={minuteOfDay % 60}
+        focused={focusedField}
+        onFocusInput={setFocusedField}
+        onChange={({ hours, minutes, focused }) => {
+          onChange((hours * 60 + minutes) % MINUTES_PER_DAY);
+          if (focused) setFocusedField(focused);
+        }}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', marginHorizontal: -SPACING.xl },
+  dial: { alignItems: 'center', marginHorizontal: -SPACING.xl },
 });

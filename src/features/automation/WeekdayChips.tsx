@@ -1,34 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { ErrorText } from '../../components/feedback/ErrorText';
+import { OptionGrid } from '../../components/layout/OptionGrid';
 import { Text } from '../../components/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { useWeekdays } from './useWeekdays';
 
 interface WeekdayChipsProps {
-  chosenIndexes: number[];
-  onChange(chosenIndexes: number[]): void;
+  selectedIndexes: number[];
+  onChange(selectedIndexes: number[]): void;
 }
 
-export function WeekdayChips({ chosenIndexes, onChange }: WeekdayChipsProps): ReactNode {
+export function WeekdayChips({ selectedIndexes, onChange }: WeekdayChipsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const weekdays = useWeekdays();
 
   function toggleWeekday(index: number): void {
-    const otherIndexes = chosenIndexes.filter((chosenIndex) => chosenIndex !== index);
-    onChange(chosenIndexes.includes(index) ? otherIndexes : [...otherIndexes, index].sort());
+    const otherIndexes = selectedIndexes.filter((selectedIndex) => selectedIndex !== index);
+    onChange(selectedIndexes.includes(index) ? otherIndexes : [...otherIndexes, index].sort());
   }
 
   return (
     <>
-      <View style={styles.chips}>
+      <OptionGrid minCellWidth={MIN_TOUCH_SIZE * Math.max(1, fontScale)}>
         {weekdays.map(({ index, shortName, longName }) => {
-          const isChosen = chosenIndexes.includes(index);
-          const shape = isChosen
+          const isSelected = selectedIndexes.includes(index);
+          const shape = isSelected
             ? { backgroundColor: colors.primary, borderRadius: RADIUS.lg }
             : { backgroundColor: colors.surfaceContainerHigh, borderRadius: RADIUS.xl };
           return (
@@ -37,32 +40,27 @@ export function WeekdayChips({ chosenIndexes, onChange }: WeekdayChipsProps): Re
               borderless
               role="checkbox"
               aria-label={longName}
-              aria-checked={isChosen}
+              aria-checked={isSelected}
               onPress={() => toggleWeekday(index)}
               style={[styles.chip, shape]}
             >
-              <Text variant="labelLarge" color={isChosen ? 'onPrimary' : 'onSurface'}>
+              <Text variant="labelLarge" color={isSelected ? 'onPrimary' : 'onSurface'}>
                 {shortName}
               </Text>
             </TouchableRipple>
           );
         })}
-      </View>
-      {chosenIndexes.length === 0 && (
-        <Text variant="bodyMedium" color="error" role="alert" style={styles.error}>
-          {t('automation.editor.noDays')}
-        </Text>
+      </OptionGrid>
+      {selectedIndexes.length === 0 && (
+        <ErrorText text={t('automation.editor.noDays')} style={styles.error} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
-    minWidth: MIN_TOUCH_SIZE + 1,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -11,7 +11,7 @@ type AppIndexResult =
 /** Loads the installed apps. The order is fixed at load, so a row never moves under the finger. */
 export function useAppIndex(isListedFirst: (app: InstalledApp) => boolean): {
   result: AppIndexResult;
-  reload(): void;
+  reloadApps(): void;
 } {
   const { installedApps } = useServices();
   const { language } = useTimeFormat();
@@ -29,5 +29,5 @@ export function useAppIndex(isListedFirst: (app: InstalledApp) => boolean): {
     );
   }, [installedApps, result.phase]);
 
-  return { result, reload: () => setResult({ phase: 'loading' }) };
+  return { result, reloadApps: () => setResult({ phase: 'loading' }) };
 }

@@ -6,12 +6,13 @@ import { useSystemScreens } from '../../components/context/useSystemScreens';
 import { RestrictedSettingsHelp } from '../../components/feedback/RestrictedSettingsHelp';
 import type { IconName } from '../../components/Icon';
 import { Button } from '../../components/inputs/Button';
+import { goBack } from '../../components/layout/goBack';
 import { Group } from '../../components/layout/Group';
 import { Row } from '../../components/layout/Row';
-import { goBack, Screen, ScreenScrollView } from '../../components/layout/Screen';
+import { Screen, ScreenScrollView } from '../../components/layout/Screen';
 import { Footnote } from '../../components/layout/Section';
 
-const FACTS = [
+const DISCLOSURES = [
   { name: 'covers', icon: 'keyboard-outline' },
   { name: 'readsNothing', icon: 'eye-off-outline' },
   { name: 'banking', icon: 'bank-outline' },
@@ -31,7 +32,7 @@ export function AccessibilityConsentScreen(): ReactNode {
     goBack();
   }, [hasAgreed, isConnected, settingsStore]);
 
-  function agree(): void {
+  function acceptConsent(): void {
     setHasAgreed(true);
     if (!isConnected) openSystemSettings('accessibility');
   }
@@ -41,7 +42,7 @@ export function AccessibilityConsentScreen(): ReactNode {
       title={t('controls.accessibility.title')}
       footer={
         <>
-          <Button variant="filled" label={t('controls.consent.agree')} onPress={agree} />
+          <Button variant="filled" label={t('controls.consent.agree')} onPress={acceptConsent} />
           {hasAgreed ? (
             <RestrictedSettingsHelp />
           ) : (
@@ -53,7 +54,7 @@ export function AccessibilityConsentScreen(): ReactNode {
       <ScreenScrollView>
         <Footnote text={t('controls.consent.introduction')} />
         <Group>
-          {FACTS.map(({ name, icon }) => (
+          {DISCLOSURES.map(({ name, icon }) => (
             <Row
               key={name}
               leading={icon}

@@ -100,7 +100,7 @@ function AccessibilityOverlaySection(): ReactNode {
           isOn={isEnabled}
           onChange={(isOn) =>
             isOn
-              ? router.push('/accessibility-consent')
+              ? router.navigate('/accessibility-consent')
               : settingsStore.commit({ controls: { isAccessibilityOverlayEnabled: false } })
           }
         />

@@ -20,48 +20,45 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useRuntime, useSettings, useSnapshot } from '../../components/context/AppContext';
 import { useRemainingMs } from '../../components/context/useRemainingMs';
 import type { Action } from '../../components/inputs/Button';
-import { clampToRange } from '../../domain/range';
 import { MS_PER_SECOND } from '../../domain/time';
 import { HIGH_CONTRAST_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING, TABULAR_DIGITS } from '../../theme/tokens';
+import { getFittingFontSize } from './getFittingFontSize';
 
-/** The mean advance of a letter in the heaviest weight, as a share of the font size. */
-const LETTER_WIDTH_RATIO = 0.6;
-const MIN_FONT_SIZE = 48;
-const DRIFT_DISTANCE = 12;
+const MIN_FONT_SIZE = 56;
+const OSCILLATION_DISTANCE_DP = 12;
 
 export function StrengthConfirmationDialog(): ReactNode {
   const deadlineMs = useSnapshot(({ filter }) => filter.confirmationDeadlineMs);
-  return deadlineMs !== null && <Question deadlineMs={deadlineMs} />;
+  return deadlineMs !== null && <ConfirmationModal deadlineMs={deadlineMs} />;
 }
 
 /**
  * At most a fifth of the contrast passes the pattern. So the type is far larger than the pattern's
- * shapes, and it drifts, because the eye separates a moving figure from a still mask.
+ * shapes, and it oscillates, because the eye separates a moving figure from a still mask.
  */
-function Question({ deadlineMs }: { deadlineMs: number }): ReactNode {
+function ConfirmationModal({ deadlineMs }: { deadlineMs: number }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { width, height } = useWindowDimensions();
   const strength = useSettings((settings) => settings.strength.confirmedPercent);
   const seconds = Math.ceil(useRemainingMs(deadlineMs) / MS_PER_SECOND);
-  const drift = useSharedValue(0);
-  const driftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: drift.get() }] }));
+  const offsetY = useSharedValue(0);
+  const oscillationStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => {
-    drift.set(withRepeat(withTiming(DRIFT_DISTANCE, { duration: 700 }), -1, true));
-  }, [drift]);
+    offsetY.set(withRepeat(withTiming(OSCILLATION_DISTANCE_DP, { duration: 700 }), -1, true));
+  }, [offsetY]);
 
   const question = t('controls.confirmation.question');
-  const longestWordLength = Math.max(...question.split(' ').map((word) => word.length));
-  const fittingSize = (width - 2 * SPACING.sm) / (longestWordLength * LETTER_WIDTH_RATIO);
-  const fontSize = clampToRange(fittingSize, { min: MIN_FONT_SIZE, max: height / 8.5 });
+  const fittingSize = getFittingFontSize(question, width - 2 * SPACING.sm);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(fittingSize, height / 8.5));
   const sendAnswer = (isReadable: boolean): void =>
     runtime.send({ type: 'strengthConfirmationAnswered', isReadable });
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => sendAnswer(false)}>
       <SafeAreaView style={styles.screen}>
-        <Animated.View style={[styles.fill, driftStyle]}>
+        <Animated.View style={[styles.fill, oscillationStyle]}>
           <ScrollView contentContainerStyle={styles.question}>
             <Text
               role="heading"
@@ -86,7 +83,8 @@ function Question({ deadlineMs }: { deadlineMs: number }): ReactNode {
 
 function AnswerButton({ label, onPress }: Action): ReactNode {
   const { width, height } = useWindowDimensions();
-  const fontSize = Math.min(width / 5.5, height / 6);
+  const fittingSize = getFittingFontSize(label, width / 2 - SPACING.xxl);
+  const fontSize = Math.min(fittingSize, width / 5.5, height / 6);
   return (
     <Pressable
       role="button"

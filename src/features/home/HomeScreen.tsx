@@ -29,7 +29,7 @@ export function HomeScreen(): ReactNode {
         <IconButton
           icon="cog-outline"
           label={t('settings.title')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       }
     >

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { usePermission, useRuntime, useSnapshot } from '../../components/context/AppContext';
 import { useSystemScreens } from '../../components/context/useSystemScreens';
+import { useCompactLayout } from '../../components/layout/useCompactLayout';
 import { PatternGlow } from '../../components/patterns/PatternGlow';
 import { pulseHaptics } from '../../components/pulseHaptics';
 import { Text } from '../../components/Text';
@@ -18,6 +19,7 @@ export function StatusPanel(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const runtime = useRuntime();
+  const { isShortLandscape } = useCompactLayout();
   const { requestPermission } = useSystemScreens();
   const hasPermission = usePermission('overlay');
   const status = useSnapshot(({ nativeState }) => nativeState.toggleControl.status);
@@ -34,14 +36,14 @@ export function StatusPanel(): ReactNode {
   }
 
   return (
-    <View style={styles.panel}>
-      <View style={styles.stage}>
+    <View style={[styles.panel, isShortLandscape && styles.landscapePanel]}>
+      <View style={[styles.buttonArea, isShortLandscape && styles.column]}>
         <Animated.View style={[styles.glow, glowStyle]}>
           <PatternGlow backgroundColor={colors.surface} />
         </Animated.View>
         <PowerButton status={status} isAvailable={hasPermission} onPress={pressPowerButton} />
       </View>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible aria-live="polite" style={[styles.texts, isShortLandscape && styles.column]}>
         <Text variant="displaySmall" isCentered maxFontSizeMultiplier={1.4}>
           {t(`status.name.${status}`)}
         </Text>
@@ -55,7 +57,9 @@ export function StatusPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center' },
-  stage: {
+  landscapePanel: { flexDirection: 'row', alignItems: 'center' },
+  column: { flexGrow: 1, flexBasis: 0 },
+  buttonArea: {
     flexGrow: 1,
     maxHeight: 300,
     paddingVertical: SPACING.sm,

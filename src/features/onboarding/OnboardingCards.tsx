@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
+import { useCompactLayout } from '../../components/layout/useCompactLayout';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -11,6 +12,8 @@ import { PatternsIllustration, PhonesIllustration, PowerIllustration } from './i
 
 export const CARD_NAMES = ['permission', 'power', 'appearance'] as const;
 type CardName = (typeof CARD_NAMES)[number];
+
+const SNAP_TOLERANCE_DP = 2;
 
 const CARDS = {
   permission: { Illustration: PhonesIllustration, noteIcon: 'lock-outline' },
@@ -30,16 +33,22 @@ export function OnboardingCards({ cardIndex, onSwipe }: OnboardingCardsProps): R
     pagerRef.current?.scrollTo({ x: cardIndex * width });
   }, [cardIndex, width]);
 
+  // Android also ends the momentum when one `scrollTo` interrupts another, between two cards.
+  function reportSettledCard({ contentOffset }: NativeScrollEvent): void {
+    const nearestIndex = Math.round(contentOffset.x / width);
+    if (Math.abs(contentOffset.x - nearestIndex * width) <= SNAP_TOLERANCE_DP)
+      onSwipe(nearestIndex);
+  }
+
   return (
     <ScrollView
       ref={pagerRef}
+      testID="onboarding-pager"
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       onLayout={onLayout}
-      onMomentumScrollEnd={({ nativeEvent }) =>
-        onSwipe(Math.round(nativeEvent.contentOffset.x / width))
-      }
+      onMomentumScrollEnd={({ nativeEvent }) => reportSettledCard(nativeEvent)}
       style={styles.pager}
     >
       {CARD_NAMES.map((name, index) => (
@@ -55,21 +64,33 @@ function Card({ name }: { name: CardName }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const [size, onLayout] = useLayoutSize();
+  const { isShortLandscape } = useCompactLayout();
   const { Illustration, noteIcon } = CARDS[name];
   return (
-    <ScrollView contentContainerStyle={styles.card}>
+    <ScrollView
+      persistentScrollbar
+      contentContainerStyle={[styles.card, isShortLandscape && styles.landscapeCard]}
+    >
       <View
         aria-hidden
         onLayout={onLayout}
-        style={[styles.picture, { backgroundColor: colors.secondaryContainer }]}
+        style={[
+          styles.illustration,
+          !isShortLandscape && styles.stackedIllustration,
+          { backgroundColor: colors.secondaryContainer },
+        ]}
       >
         <Illustration size={size} />
       </View>
-      <View style={styles.texts}>
-        <Text variant="headlineMedium" role="heading" maxFontSizeMultiplier={1.5}>
+      <View style={[styles.texts, isShortLandscape && styles.landscapeTexts]}>
+        <Text
+          variant={isShortLandscape ? 'titleLarge' : 'headlineMedium'}
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+        >
           {t(`onboarding.${name}.title`)}
         </Text>
-        <Text variant="bodyLarge" color="onSurfaceVariant">
+        <Text variant={isShortLandscape ? 'bodyMedium' : 'bodyLarge'} color="onSurfaceVariant">
           {t(`onboarding.${name}.text`)}
         </Text>
         <View style={styles.note}>
@@ -86,8 +107,11 @@ function Card({ name }: { name: CardName }): ReactNode {
 const styles = StyleSheet.create({
   pager: { flex: 1 },
   card: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  picture: { flex: 1, minHeight: 140, borderRadius: RADIUS.xxl, overflow: 'hidden' },
+  landscapeCard: { flexDirection: 'row', gap: SPACING.sm },
+  illustration: { flex: 1, borderRadius: RADIUS.xxl, overflow: 'hidden' },
+  stackedIllustration: { minHeight: 140 },
   texts: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  landscapeTexts: { flex: 3, gap: SPACING.sm },
   note: { flexDirection: 'row', gap: SPACING.sm },
   noteText: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, runInAct } from '../../../dev/testing/renderApp';
 import { TestPhone } from '../../../dev/testing/TestPhone';
@@ -30,6 +30,25 @@ test('offers Grant again when the user returns without the permission', async ()
   await pressControl('button', 'Grant');
   await runInAct(() => phone.setPermissions({ overlay: false }));
   expect(screen.getByRole('button', { name: 'Grant' })).toBeOnTheScreen();
+});
+
+describe('when scrolling stops', () => {
+  async function stopScrollingAt(x) {
+    await renderFreshInstall();
+    const pager = screen.getByTestId('onboarding-pager');
+    fireEvent(pager, 'layout', { nativeEvent: { layout: { width: 400, height: 600 } } });
+    fireEvent(pager, 'momentumScrollEnd', { nativeEvent: { contentOffset: { x } } });
+  }
+
+  test('moves to the card at that offset', async () => {
+    await stopScrollingAt(400);
+    expect(screen.getByLabelText('Step 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('ignores an offset between two cards', async () => {
+    await stopScrollingAt(250);
+    expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
+  });
 });
 
 test('leads to Home after the third card', async () => {

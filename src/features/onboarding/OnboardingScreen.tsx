@@ -1,10 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { usePermission, useSettingsStore } from '../../components/context/AppContext';
+import { useBackHandler } from '../../components/context/useBackHandler';
 import { usePermissionGate } from '../../components/context/usePermissionGate';
 import { RestrictedSettingsHelp } from '../../components/feedback/RestrictedSettingsHelp';
 import { Button } from '../../components/inputs/Button';
@@ -24,16 +25,8 @@ export function OnboardingScreen(): ReactNode {
   const permissionGate = usePermissionGate('overlay', () => setCardIndex(1));
   const isAskingPermission = cardIndex === 0 && !hasPermission;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (cardIndex === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setCardIndex(cardIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [cardIndex]),
-  );
+  const showPreviousCard = useCallback(() => setCardIndex(cardIndex - 1), [cardIndex]);
+  useBackHandler(cardIndex > 0, showPreviousCard);
 
   const finishOnboarding = (): void => settingsStore.commit({ preferences: { isOnboarded: true } });
   const nextAction =
@@ -59,7 +52,7 @@ export function OnboardingScreen(): ReactNode {
                   variant="text"
                   icon="eye-check-outline"
                   label={t('appearance.calibration.title')}
-                  onPress={() => router.push('/strength-calibration')}
+                  onPress={() => router.navigate('/strength-calibration')}
                 />
               )}
             </View>

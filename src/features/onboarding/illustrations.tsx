@@ -15,7 +15,7 @@ import { buildOverlayState } from '../../runtime/buildOverlayState';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 
-/** The pictures are laid out in a square of this side, which is scaled to the available size. */
+/** The illustrations are laid out in a square of this side, which is scaled to the available size. */
 const CANVAS_SIZE = 380;
 const MOSAIC_PATTERN_IDS = BUILT_IN_PATTERN_IDS.filter((id) => !isPlainPatternId(id));
 
@@ -35,8 +35,8 @@ export function PhonesIllustration({ size }: IllustrationProps): ReactNode {
   return (
     <>
       <Canvas scale={Math.min(size.width, size.height) / CANVAS_SIZE}>
-        <Phone isOnlookerView style={styles.farPhone} />
-        <Phone style={styles.nearPhone} />
+        <Phone isOnlookerView style={styles.onlookerPhone} />
+        <Phone style={styles.ownerPhone} />
       </Canvas>
       <SimulationBadge />
     </>
@@ -97,10 +97,11 @@ const styles = StyleSheet.create({
   canvas: { width: CANVAS_SIZE, height: CANVAS_SIZE },
   phone: { position: 'absolute', width: 176, height: 320, padding: 6, borderRadius: 30 },
   phoneScreen: { flex: 1, borderRadius: RADIUS.xl, overflow: 'hidden' },
-  nearPhone: { left: 32, transform: [{ rotate: '-6deg' }] },
-  farPhone: {
+  ownerPhone: { left: 32, transform: [{ rotate: '-6deg' }] },
+  onlookerPhone: {
     right: 4,
-    transform: [{ scaleX: 0.66 }, { scaleY: 0.78 }, { skewY: '5deg' }],
+    // Android does not draw a skew.
+    transform: [{ perspective: 900 }, { scale: 0.78 }, { rotate: '4deg' }, { rotateY: '-32deg' }],
   },
   powerButton: { width: 168, height: 168, borderRadius: 52 },
   mosaic: {

@@ -1,9 +1,10 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Menu } from 'react-native-paper';
 
+import { useBackHandler } from '../../components/context/useBackHandler';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/inputs/IconButton';
 import { getGroupItemStyle } from '../../components/layout/Group';
@@ -66,16 +67,21 @@ function PresetMenu({ preset, onRename, onDelete }: PresetActions): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = useCallback(() => setIsOpen(false), []);
+  // Paper's own handler lets the back action through, which would close the screen too.
+  useBackHandler(isOpen, closeMenu);
 
   function chooseAction(action: (preset: Preset) => void): void {
-    setIsOpen(false);
+    closeMenu();
     action(preset);
   }
 
   return (
     <Menu
       visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
+      onDismiss={closeMenu}
+      // In an edge-to-edge window, the measured position already includes the status bar.
+      statusBarHeight={0}
       mode="flat"
       anchorPosition="bottom"
       overlayAccessibilityLabel={t('common.close')}

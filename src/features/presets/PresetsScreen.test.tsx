@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { createPreset } from '../../../dev/testing/createPreset';
 import {
@@ -6,14 +7,18 @@ import {
   enterText,
   pressControl,
   renderOnboardedApp,
+  runInAct,
 } from '../../../dev/testing/renderApp';
 
 const TRAIN_PRESET = createPreset('Train', 55, { patternId: 'daisy' });
 const createPresets = (count) =>
   Array.from({ length: count }, (_, index) => createPreset(`Preset ${index}`));
+const INITIAL_WINDOW = Dimensions.get('window');
 const getPresetNames = (phone) => phone.getSettings().presets.map(({ name }) => name);
 
-async function saveAs(name) {
+afterEach(() => runInAct(() => Dimensions.set({ window: INITIAL_WINDOW })));
+
+async function savePresetAs(name) {
   await pressControl('button', 'Save as preset');
   enterText('Name', name);
   await pressControl('button', 'Save');
@@ -23,7 +28,7 @@ test('acceptance 10: tapping "Train" restores the look and strength that were sa
   const phone = await renderOnboardedApp({}, '/appearance');
   await pressControl('radio', 'Daisy');
   await dragSlider('Strength', 0.55);
-  await saveAs('Train');
+  await savePresetAs('Train');
   await pressControl('radio', 'Hearts');
   await dragSlider('Strength', 0.2);
 
@@ -37,12 +42,12 @@ test('acceptance 10: tapping "Train" restores the look and strength that were sa
 });
 
 describe('saving', () => {
-  const renderLookTab = (presets = []) =>
+  const renderAppearanceTab = (presets = []) =>
     renderOnboardedApp({ settings: { presets } }, '/appearance');
 
   test('trims the name', async () => {
-    const phone = await renderLookTab();
-    await saveAs('  電車 🚆 ');
+    const phone = await renderAppearanceTab();
+    await savePresetAs('  電車 🚆 ');
     expect(getPresetNames(phone)).toEqual(['電車 🚆']);
   });
 
@@ -50,22 +55,36 @@ describe('saving', () => {
     ['', 'Enter a name'],
     ['x'.repeat(31), 'Use at most 30 characters'],
   ])('rejects the name "%s"', async (name, message) => {
-    const phone = await renderLookTab();
-    await saveAs(name);
+    const phone = await renderAppearanceTab();
+    await savePresetAs(name);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getPresetNames(phone)).toEqual([]);
   });
 
   test('replaces a preset of the same name once the user agrees', async () => {
-    const phone = await renderLookTab([TRAIN_PRESET]);
-    await saveAs('Train');
+    const phone = await renderAppearanceTab([TRAIN_PRESET]);
+    await savePresetAs('Train');
     await pressControl('button', 'Replace');
     expect(phone.getSettings().presets).toMatchObject([{ name: 'Train', strength: 30 }]);
   });
 
+  test('keeps the typed name when the pattern grid remounts on rotation', async () => {
+    const portraitWindow = { width: 412, height: 915, scale: 1, fontScale: 1 };
+    Dimensions.set({ window: portraitWindow });
+    await renderAppearanceTab();
+    await pressControl('button', 'Save as preset');
+    enterText('Name', 'Train');
+
+    await runInAct(() =>
+      Dimensions.set({ window: { ...portraitWindow, width: 915, height: 412 } }),
+    );
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Train');
+  });
+
   test('explains the limit of 200 presets', async () => {
-    const phone = await renderLookTab(createPresets(200));
-    await saveAs('One more');
+    const phone = await renderAppearanceTab(createPresets(200));
+    await savePresetAs('One more');
     expect(screen.getByText(/You have 200 presets/)).toBeOnTheScreen();
     expect(getPresetNames(phone)).toHaveLength(200);
   });
@@ -112,6 +131,16 @@ describe('the list', () => {
     await pressControl('button', 'Options for Train');
     await pressControl('menuitem', 'Delete');
     expect(getPresetNames(phone)).toEqual([]);
+  });
+
+  test('stays open when the back action closes the menu', async () => {
+    await renderOnboardedApp({ settings: { presets: [TRAIN_PRESET] } }, '/appearance');
+    await pressControl('button', 'Presets');
+    await pressControl('button', 'Options for Train');
+
+    await runInAct(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('heading', { name: 'Presets' })).toBeOnTheScreen();
   });
 
   test('restores a deleted preset on Undo', async () => {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useRuntime, useServices, useSnapshot } from '../../components/context/AppContext';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyState, ERROR_PATTERN_IDS } from '../../components/feedback/EmptyState';
 import { Button } from '../../components/inputs/Button';
 import { ScreenScrollView } from '../../components/layout/Screen';
 import { useColors } from '../../theme/useColors';
@@ -23,7 +23,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode 
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.surface }]}>
       <ScreenScrollView>
         <EmptyState
-          patternIds={['triangles', 'maze', 'pebbles']}
+          patternIds={ERROR_PATTERN_IDS}
           title={t('settings.recovery.title')}
           text={t('settings.recovery.text')}
           action={{ label: t('common.tryAgain'), onPress: () => void retry() }}

@@ -50,6 +50,16 @@ test('stores a change that failed to save on "Try again"', async () => {
   expect(JSON.parse(keyValueStore.getString('preferences')).isCrashReportingEnabled).toBe(true);
 });
 
+test('reports the failure again when "Try again" fails too', async () => {
+  const phone = await renderSettings();
+  phone.services.keyValueStore.isFull = true;
+  await pressControl('switch', /Send crash reports/);
+
+  await pressControl('button', 'Try again');
+
+  expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+});
+
 describe('"Reset all"', () => {
   const options = { settings: { presets: [createPreset('Train')] } };
 

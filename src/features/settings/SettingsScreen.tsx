@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactNode {
             leading="shield-alert-outline"
             title={t('settings.safety.title')}
             description={t('settings.safety.description')}
-            onPress={() => router.push('/safety-note')}
+            onPress={() => router.navigate('/safety-note')}
           />
         </Group>
         <Section title={t('settings.privacy.title')}>

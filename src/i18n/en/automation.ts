@@ -40,6 +40,9 @@ export const automation = {
       'When you save, Android asks you to allow alarms, so that it starts on the minute.',
     useKeyboard: 'Type the time',
     useDial: 'Use the clock face',
+    hour: 'Hour',
+    minute: 'Minute',
+    outOfRange: 'Enter {{min}} to {{max}}',
   },
   apps: {
     title: 'Apps',

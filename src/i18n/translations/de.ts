@@ -341,6 +341,9 @@ export const de: Catalog<'one' | 'other'> = {
         'Beim Speichern fragt Android nach „Wecker und Erinnerungen“, damit der Zeitplan auf die Minute genau startet.',
       useKeyboard: 'Uhrzeit eintippen',
       useDial: 'Zifferblatt verwenden',
+      hour: 'Stunde',
+      minute: 'Minute',
+      outOfRange: '{{min}} bis {{max}} eingeben',
     },
     apps: {
       title: 'Apps',
@@ -372,7 +375,7 @@ export const de: Catalog<'one' | 'other'> = {
       workProfile: 'Apps in einem Arbeitsprofil werden nicht erkannt.',
       search: 'Apps suchen',
       clearSearch: 'Suche löschen',
-      suggested: 'Vorschläge',
+      suggested: 'Vorschlag',
       loading: 'Apps werden gesucht\u00a0…',
       failedTitle: 'Apps konnten nicht geladen werden',
       failedText: 'Android hat nicht geantwortet. Deine Auswahl bleibt unverändert.',

@@ -349,6 +349,9 @@ export const es: Catalog<'one' | 'many' | 'other'> = {
         'Al guardar, Android te pedirá que permitas las alarmas para que empiece a la hora exacta.',
       useKeyboard: 'Escribir la hora',
       useDial: 'Usar el reloj',
+      hour: 'Hora',
+      minute: 'Minuto',
+      outOfRange: 'De {{min}} a {{max}}',
     },
     apps: {
       title: 'Apps',
@@ -384,7 +387,7 @@ export const es: Catalog<'one' | 'many' | 'other'> = {
       workProfile: 'Las apps de un perfil de trabajo no se pueden detectar.',
       search: 'Buscar apps',
       clearSearch: 'Borrar búsqueda',
-      suggested: 'Sugerencias',
+      suggested: 'Sugerencia',
       loading: 'Buscando tus apps…',
       failedTitle: 'No se pudieron cargar tus apps',
       failedText: 'Android no respondió. Tu selección no ha cambiado.',

@@ -350,6 +350,9 @@ export const fr: Catalog<'one' | 'many' | 'other'> = {
         'À l’enregistrement, Android vous demande d’autoriser les alarmes, pour un démarrage à la minute près.',
       useKeyboard: 'Saisir l’heure',
       useDial: 'Utiliser le cadran',
+      hour: 'Heure',
+      minute: 'Minute',
+      outOfRange: 'De {{min}} à {{max}}',
     },
     apps: {
       title: 'Applis',
@@ -385,7 +388,7 @@ export const fr: Catalog<'one' | 'many' | 'other'> = {
       workProfile: 'Les applis d’un profil professionnel ne peuvent pas être détectées.',
       search: 'Rechercher une appli',
       clearSearch: 'Effacer la recherche',
-      suggested: 'Suggestions',
+      suggested: 'Suggestion',
       loading: 'Recherche de vos applis…',
       failedTitle: 'Impossible d’afficher vos applis',
       failedText: 'Android n’a pas répondu. Vos choix restent inchangés.',

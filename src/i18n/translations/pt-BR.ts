@@ -337,6 +337,9 @@ export const ptBR: Catalog<'one' | 'many' | 'other'> = {
         'Ao salvar, o Android pede que você permita os alarmes, para começar no minuto exato.',
       useKeyboard: 'Digitar o horário',
       useDial: 'Usar o relógio',
+      hour: 'Hora',
+      minute: 'Minuto',
+      outOfRange: 'De {{min}} a {{max}}',
     },
     apps: {
       title: 'Apps',
@@ -372,7 +375,7 @@ export const ptBR: Catalog<'one' | 'many' | 'other'> = {
       workProfile: 'Não é possível detectar apps de um perfil de trabalho.',
       search: 'Pesquisar apps',
       clearSearch: 'Limpar pesquisa',
-      suggested: 'Sugestões',
+      suggested: 'Sugestão',
       loading: 'Procurando seus apps…',
       failedTitle: 'Não foi possível listar seus apps',
       failedText: 'O Android não respondeu. Suas escolhas continuam as mesmas.',

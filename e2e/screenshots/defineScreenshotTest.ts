@@ -23,16 +23,17 @@ export const SAMPLE_SCHEDULES = [
   { id: 'b', weekdays: [5, 6], startTime: '22:00', endTime: '06:00', isEnabled: false },
 ];
 
-/** Runs `tour` in each variant. Its `capture(name)` writes one picture of the display. */
-export function defineTour(title, tour) {
+/** Runs `runScenario` in each variant. Its `captureScreen(name)` writes one screenshot of the display. */
+export function defineScreenshotTest(title, runScenario) {
   for (const { name: variantName, language, colorScheme, viewport } of VARIANTS) {
     test.describe(variantName, () => {
-      test.use({ colorScheme, viewport });
+      // Playwright does not click a button that keeps moving, as the confirmation's buttons do.
+      test.use({ colorScheme, viewport, contextOptions: { reducedMotion: 'reduce' } });
       test(title, async ({ simulator, page }) => {
         await page.evaluate(() => (window.phone.isClockRunning = false));
         await simulator.callPhone('setLocale', { languageTags: [language] });
 
-        async function capture(name, { isOverlayShown = false, isScrolled = false } = {}) {
+        async function captureScreen(name, { isOverlayShown = false, isScrolled = false } = {}) {
           await page.mouse.move(0, 0);
           if (isScrolled) await scrollToEnd(simulator);
           await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -41,7 +42,7 @@ export function defineTour(title, tour) {
             style: HIDE_DEV_TOOLS_CSS + (isOverlayShown ? '' : HIDE_OVERLAY_CSS),
           });
         }
-        await tour(simulator, capture);
+        await runScenario(simulator, captureScreen);
       });
     });
   }
