@@ -72,6 +72,14 @@ test.describe('in landscape', () => {
     await expect(cause).toBeInViewport(FULLY_VISIBLE);
   });
 
+  test('the time picker opens with its text fields', async ({ simulator }) => {
+    await simulator.openHome();
+    await simulator.press('tab', 'automation.tab');
+    await simulator.press('button', 'automation.schedules.add');
+    await simulator.press('button', 'automation.editor.startTime');
+    await expect(simulator.app.getByLabel('Hour')).toBeInViewport(FULLY_VISIBLE);
+  });
+
   test('the steps to add the widget start in view', async ({ simulator }) => {
     await simulator.openHome();
     await simulator.configureService('overlay', { placementResult: 'unsupported' });

@@ -1,4 +1,5 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
@@ -26,11 +27,14 @@ export function useShowMessage(): ShowMessage {
 
 /** One snackbar for the whole app, so that a message outlives the screen that sent it. */
 export function MessageHost({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const [current, setCurrent] = useState<(Message & { key: number }) | null>(null);
   const showMessage = useCallback<ShowMessage>(
     (message) => setCurrent((previous) => ({ ...message, key: (previous?.key ?? 0) + 1 })),
     [],
   );
+  // Paper dismisses after the action, which may have shown the next message.
+  const dismissMessage = (): void => setCurrent((latest) => (latest === current ? null : latest));
   return (
     <MessageContext value={showMessage}>
       {children}
@@ -41,8 +45,9 @@ export function MessageHost({ children }: { children: ReactNode }): ReactNode {
           duration={MESSAGE_DURATION_MS}
           action={current.action}
           elevation={0}
-          // Paper dismisses after the action, which may have shown the next message.
-          onDismiss={() => setCurrent((latest) => (latest === current ? null : latest))}
+          onDismiss={dismissMessage}
+          onIconPress={current.action ? undefined : dismissMessage}
+          iconAccessibilityLabel={t('common.close')}
           style={styles.snackbar}
           wrapperStyle={styles.wrapper}
         >

@@ -96,5 +96,5 @@ function NumberField(props: NumberFieldProps): ReactNode {
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', gap: SPACING.md },
   field: { flex: 1, gap: SPACING.xs },
-  input: { fontSize: 28 },
+  input: { fontSize: 22 },
 });

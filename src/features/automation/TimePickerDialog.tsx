@@ -6,6 +6,7 @@ import { TimePicker } from 'react-native-paper-dates';
 import { useTimeFormat } from '../../components/context/useTimeFormat';
 import { Dialog } from '../../components/feedback/Dialog';
 import { IconButton } from '../../components/inputs/IconButton';
+import { useCompactLayout } from '../../components/layout/useCompactLayout';
 import { MINUTES_PER_DAY, parseTimeOfDay, serializeTimeOfDay } from '../../domain/time';
 import { SPACING } from '../../theme/tokens';
 import { createTimeEntry, parseTimeEntry, type TimeEntry } from './timeEntry';
@@ -28,9 +29,12 @@ export function TimePickerDialog({
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { uses24HourClock } = useTimeFormat();
+  const { isShortLandscape } = useCompactLayout();
   const [dialMinuteOfDay, setDialMinuteOfDay] = useState(parseTimeOfDay(initialTime));
-  /** Null while the dial is shown. */
-  const [entry, setEntry] = useState<TimeEntry | null>(null);
+  // Null while the dial is shown, which is too tall for a phone in landscape orientation.
+  const [entry, setEntry] = useState<TimeEntry | null>(
+    isShortLandscape ? createTimeEntry(dialMinuteOfDay, uses24HourClock) : null,
+  );
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const minuteOfDay = entry ? parseTimeEntry(entry) : dialMinuteOfDay;
 

@@ -10,6 +10,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { useWeekdays } from './useWeekdays';
 
+/** Of a short weekday name, at the default font size. */
+const LABEL_WIDTH = 38;
+
 interface WeekdayChipsProps {
   selectedIndexes: number[];
   onChange(selectedIndexes: number[]): void;
@@ -28,7 +31,7 @@ export function WeekdayChips({ selectedIndexes, onChange }: WeekdayChipsProps): 
 
   return (
     <>
-      <OptionGrid minCellWidth={MIN_TOUCH_SIZE * Math.max(1, fontScale)}>
+      <OptionGrid minCellWidth={Math.max(MIN_TOUCH_SIZE, LABEL_WIDTH * fontScale)}>
         {weekdays.map(({ index, shortName, longName }) => {
           const isSelected = selectedIndexes.includes(index);
           const shape = isSelected

@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   },
   button: {
     flex: 1,
+    justifyContent: 'center',
     paddingVertical: SPACING.lg,
     borderRadius: RADIUS.xxl,
     backgroundColor: HIGH_CONTRAST_COLORS.text,

@@ -82,6 +82,13 @@ describe('saving', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Train');
   });
 
+  test('lets the user close the confirmation, which covers the live preview bar', async () => {
+    await renderAppearanceTab();
+    await savePresetAs('Train');
+    await pressControl('button', 'Close');
+    expect(screen.queryByText('Saved “Train”')).toBeNull();
+  });
+
   test('explains the limit of 200 presets', async () => {
     const phone = await renderAppearanceTab(createPresets(200));
     await savePresetAs('One more');
