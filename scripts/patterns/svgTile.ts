@@ -4,6 +4,9 @@ import { PATTERN_TILE_SIZE_DP } from '../../src/domain/builtInPatterns';
 import type { Point } from './points';
 import { TILE_SIZE_PX, type TilePixels } from './tileFile';
 
+/** Sharp edges mask the fine strokes of small text for the owner. More blur looks out of focus. */
+const EDGE_BLUR_SIGMA_DP = 0.4;
+
 export interface Placement extends Point {
   angleDegrees?: number;
   scale?: number;
@@ -52,14 +55,19 @@ export function repeatShape(shape: string, placements: readonly Placement[]): st
   return placements.map((placement) => placeShape(shape, placement));
 }
 
-/** Rasterizes `shapes`, in dp. A shape that crosses an edge continues at the opposite edge. */
+/**
+ * Rasterizes `shapes`, in dp, with a slight blur.
+ * A shape that crosses an edge of the tile continues at the opposite edge.
+ */
 export function renderSvgTile(backgroundColor: string, shapes: readonly string[]): TilePixels {
   const offsetsDp = [-PATTERN_TILE_SIZE_DP, 0, PATTERN_TILE_SIZE_DP];
   const copies = offsetsDp.flatMap((y) =>
     offsetsDp.map((x) => `<use href="#shapes" x="${x}" y="${y}"/>`),
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PX}" height="${TILE_SIZE_PX}" viewBox="0 0 ${PATTERN_TILE_SIZE_DP} ${PATTERN_TILE_SIZE_DP}">
-    <defs><g id="shapes">${shapes.join('')}</g></defs>${copies.join('')}
+    <defs><g id="shapes">${shapes.join('')}</g></defs>
+    <filter id="blur" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${EDGE_BLUR_SIGMA_DP}"/></filter>
+    <g filter="url(#blur)">${copies.join('')}</g>
   </svg>`;
   const options = { background: backgroundColor, font: { loadSystemFonts: false } };
   return new Resvg(svg, options).render().pixels;

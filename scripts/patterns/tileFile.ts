@@ -24,5 +24,5 @@ export function readTile(patternId: BuiltInPatternId): TilePixels {
 export function encodeTile(pixels: TilePixels): Buffer {
   const image = new PNG({ width: TILE_SIZE_PX, height: TILE_SIZE_PX });
   image.data = pixels;
-  return PNG.sync.write(image, { colorType: 2, deflateStrategy: 0, filterType: 0 });
+  return PNG.sync.write(image, { colorType: 2, deflateStrategy: 0, filterType: 4 });
 }

@@ -11,8 +11,8 @@ const RAMP_COLORS = ['#2e1065', '#8f3580', '#f5736e', '#ffc29c', '#fffbe8'];
  */
 export function renderCoral(): TilePixels {
   const sampleRidges = createBandPassNoise(
-    { periodDp: 10.3, sigmaOctaves: 0.3, saturationPassCount: 10 },
+    { periodDp: 13.5, sigmaOctaves: 0.4, saturationPassCount: 10 },
     createRandom(9),
   );
-  return renderShaderTile((point) => 0.5 + 0.38 * sampleRidges(point), RAMP_COLORS);
+  return renderShaderTile((point) => 0.45 + 0.33 * sampleRidges(point), RAMP_COLORS);
 }

@@ -20,29 +20,29 @@ export function renderDaisy(): TilePixels {
   const random = createRandom(1);
   const flower =
     repeatRadially(drawPath(DAISY_PETAL_PATH, '#fffef6'), 8) + drawCircle(2.3, '#ffc41f');
-  const flowers = createStaggeredGrid(9, 10).map((point) =>
-    placeShape(flower, { ...point, angleDegrees: random.sampleUniform(0, 360) }),
+  const flowers = createStaggeredGrid(10, 10).map((point) =>
+    placeShape(flower, { ...point, scale: 0.9, angleDegrees: random.sampleUniform(0, 360) }),
   );
-  return renderSvgTile('#0a3d28', flowers);
+  return renderSvgTile('#03301e', flowers);
 }
 
 export function renderBlossom(): TilePixels {
   const random = createRandom(2);
   const flowers = packDiscs([10, 7.8], random).map((disc) => {
-    const petal = drawPath(BLOSSOM_PETAL_PATH, random.sampleItem(['#660a48', '#96145c']));
+    const petal = drawPath(BLOSSOM_PETAL_PATH, random.sampleItem(['#5e0542', '#8f0c55']));
     return placeShape(repeatRadially(petal, 5) + drawCircle(1.3, '#ffb3d1'), {
       ...disc,
       scale: disc.radiusDp / 8.8,
       angleDegrees: random.sampleUniform(0, 360),
     });
   });
-  return renderSvgTile('#ffe9f2', flowers);
+  return renderSvgTile('#ffeef5', flowers);
 }
 
 export function renderClover(): TilePixels {
   const random = createRandom(3);
   const clovers = packDiscs([8.4], random).map((disc) => {
-    const color = random.sampleItem(['#06401a', '#12591c']);
+    const color = random.sampleItem(['#033a16', '#0c5218']);
     const leaves = repeatRadially(drawPath(CLOVER_LEAF_PATH, color), 3);
     const stem = drawStroke('M0 0Q-0.4 4.5 1.4 7', color, 1.1);
     return placeShape(leaves + stem, { ...disc, angleDegrees: random.sampleUniform(0, 360) });

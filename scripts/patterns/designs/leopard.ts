@@ -51,7 +51,7 @@ function drawSpot(radiusDp: number, color: string, random: Random): string {
 function drawMark(startRadians: number, spanRadians: number, random: Random): string {
   const angles = [0, 0.25, 0.5, 0.75, 1].map((fraction) => startRadians + fraction * spanRadians);
   const outerEdge = angles.map((angle) =>
-    getPolarOffset(RING_RADIUS_DP + random.sampleUniform(1, 3), angle),
+    getPolarOffset(RING_RADIUS_DP + random.sampleUniform(1.2, 3.2), angle),
   );
   const innerEdge = angles.map((angle) =>
     getPolarOffset(RING_RADIUS_DP - random.sampleUniform(0.8, 2.2), angle),

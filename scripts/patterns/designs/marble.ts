@@ -5,14 +5,14 @@ import { renderShaderTile } from '../shaderTile';
 import type { TilePixels } from '../tileFile';
 
 const WARP_AMPLITUDE_DP = 1.4;
-const THRESHOLD_GAIN = 1.2;
-const MEAN_RAMP_POSITION = 0.42;
+const THRESHOLD_GAIN = 0.76;
+const MEAN_RAMP_POSITION = 0.36;
 
 /** Band-pass noise through a soft threshold. A slow displacement makes the veins flow. */
 export function renderMarble(): TilePixels {
   const random = createRandom(7);
   const sampleVeins = createBandPassNoise(
-    { periodDp: 11.5, sigmaOctaves: 0.4, saturationPassCount: 5 },
+    { periodDp: 11, sigmaOctaves: 0.35, saturationPassCount: 8 },
     random,
   );
   const warpOptions = { periodDp: 56, sigmaOctaves: 0.3, saturationPassCount: 0 };
@@ -25,6 +25,6 @@ export function renderMarble(): TilePixels {
 
   return renderShaderTile(
     (point) => MEAN_RAMP_POSITION + THRESHOLD_GAIN * sampleVeins(warpPoint(point)),
-    ['#030b0d', '#fbffff'],
+    ['#000405', '#fdffff'],
   );
 }
