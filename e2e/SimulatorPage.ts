@@ -3,7 +3,7 @@ import { expect, test as baseTest } from '@playwright/test';
 const FIRST_BUNDLE_TIMEOUT_MS = 150_000;
 
 /** Drives the simulator: the phone in the page, and the app in its iframe. */
-export class SimulatorPage {
+class SimulatorPage {
   constructor(page) {
     this.page = page;
     this.app = page.frameLocator('iframe');

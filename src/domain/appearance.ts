@@ -15,7 +15,6 @@ export const ZOOM_RANGE: Range = { min: 25, max: 400 };
 export const ANGLE_RANGE: Range = { min: 0, max: 359 };
 export const BRIGHTNESS_RANGE: Range = { min: 1, max: 100 };
 export const COLOR_MODES = ['original', 'mono', 'warm'] as const;
-export type ColorMode = (typeof COLOR_MODES)[number];
 export const DEFAULT_MONO_COLOR = '#80d5d4';
 
 const bandSchema = z.object({

@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from './time';
 
-export const BURN_IN_SHIFT_INTERVAL_MS = 3 * MS_PER_MINUTE;
+const BURN_IN_SHIFT_INTERVAL_MS = 3 * MS_PER_MINUTE;
 const SHIFT_STEP_DP = 3;
 const SHIFT_STEP_COUNT = 8;
 

@@ -8,7 +8,7 @@ export const DEFAULT_STRENGTH = 30;
 /** Dark pages need about twice the default; see docs/protection.md. */
 export const DARK_MODE_STRENGTH = 60;
 /** Above this, an accessibility overlay can make its own controls unreadable. */
-export const MAX_UNCONFIRMED_STRENGTH = 85;
+const MAX_UNCONFIRMED_STRENGTH = 85;
 export const FULL_STRENGTH_ALPHA = 0.95;
 
 export const strengthSchema = createIntegerSchema(STRENGTH_RANGE, DEFAULT_STRENGTH);

@@ -1,7 +1,7 @@
 import { MS_PER_SECOND } from './time';
 
-export const TILT_REVERT_DELAY_MS = MS_PER_SECOND;
-export const TILT_SETTLE_DURATION_MS = MS_PER_SECOND;
+const TILT_REVERT_DELAY_MS = MS_PER_SECOND;
+const TILT_SETTLE_DURATION_MS = MS_PER_SECOND;
 /** A hand is never still, so an angle counts as held while it stays this close. */
 const SETTLE_TOLERANCE_DEGREES = 3;
 

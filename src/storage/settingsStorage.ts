@@ -15,7 +15,7 @@ import {
 import type { KeyValueStore } from '../services/services';
 import { DAMAGED_KEY_PREFIX, readRecord, writeRecord } from './recordStorage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 const formatVersionSchema = z.literal(FORMAT_VERSION);
 
