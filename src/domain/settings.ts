@@ -14,6 +14,7 @@ import type { Preset } from './preset';
 import type { Range } from './range';
 import type { Schedule } from './schedule';
 import { strengthSettingSchema } from './strength';
+import { parseTimeOfDay } from './time';
 
 /** 0 disables auto-off. */
 export const AUTO_OFF_MINUTES_RANGE: Range = { min: 0, max: 240 };
@@ -103,13 +104,37 @@ export const DEFAULT_SETTINGS: Settings = {
   schedules: [],
 };
 
-/** Clamps each changed value. Records that `change` does not name keep their identity. */
+/** Puts each collection that is present in display order. */
+export function sortCollections<Collections extends Partial<SettingsCollections>>(
+  collections: Collections,
+): Collections {
+  const { presets, customPatterns, schedules } = collections;
+  return {
+    ...collections,
+    ...(presets && { presets: [...presets].sort(compareByCreation) }),
+    ...(customPatterns && { customPatterns: [...customPatterns].sort(compareByCreation) }),
+    ...(schedules && { schedules: [...schedules].sort(compareByStartTime) }),
+  };
+}
+
+function compareByCreation(
+  first: { createdAtMs: number },
+  second: { createdAtMs: number },
+): number {
+  return first.createdAtMs - second.createdAtMs;
+}
+
+function compareByStartTime(first: Schedule, second: Schedule): number {
+  return parseTimeOfDay(first.startTime) - parseTimeOfDay(second.startTime);
+}
+
+/** Clamps and sorts what `change` names. Everything else keeps its identity. */
 export function applySettingsChange(settings: Settings, change: SettingsChange): Settings {
   const changedRecords = RECORD_NAMES.filter((name) => name in change).map((name) => [
     name,
     RECORD_SCHEMAS[name].parse({ ...settings[name], ...change[name] }),
   ]);
-  return { ...settings, ...change, ...Object.fromEntries(changedRecords) };
+  return { ...settings, ...sortCollections(change), ...Object.fromEntries(changedRecords) };
 }
 
 /** For a strength that the user chose, which ends the offer of a dark-mode strength. */

@@ -3,11 +3,12 @@ import * as z from 'zod/mini';
 
 import { customPatternSchema } from '../domain/customPattern';
 import { presetSchema } from '../domain/preset';
-import { scheduleSchema, type Schedule } from '../domain/schedule';
+import { scheduleSchema } from '../domain/schedule';
 import {
   DEFAULT_SETTINGS,
   RECORD_NAMES,
   RECORD_SCHEMAS,
+  sortCollections,
   type Settings,
   type SettingsCollections,
   type SettingsRecords,
@@ -29,11 +30,11 @@ export function readSettings(store: KeyValueStore): Settings {
   ]);
   return {
     ...(Object.fromEntries(records) as SettingsRecords),
-    presets: readCollection(store, 'presets', presetSchema).sort(compareByCreation),
-    customPatterns: readCollection(store, 'customPatterns', customPatternSchema).sort(
-      compareByCreation,
-    ),
-    schedules: readCollection(store, 'schedules', scheduleSchema).sort(compareByStartTime),
+    ...sortCollections({
+      presets: readCollection(store, 'presets', presetSchema),
+      customPatterns: readCollection(store, 'customPatterns', customPatternSchema),
+      schedules: readCollection(store, 'schedules', scheduleSchema),
+    }),
   };
 }
 
@@ -70,17 +71,6 @@ export function writeFormatVersion(store: KeyValueStore): void {
   if (readRecord(store, FORMAT_VERSION_KEY, formatVersionSchema) === undefined) {
     writeRecord(store, FORMAT_VERSION_KEY, FORMAT_VERSION);
   }
-}
-
-export function compareByCreation(
-  first: { createdAtMs: number },
-  second: { createdAtMs: number },
-): number {
-  return first.createdAtMs - second.createdAtMs;
-}
-
-export function compareByStartTime(first: Schedule, second: Schedule): number {
-  return Number(first.startTime > second.startTime) - Number(first.startTime < second.startTime);
 }
 
 /** Each item has its own key, so a damaged item cannot take the others with it. */

@@ -1,13 +1,13 @@
-import { DEFAULT_SETTINGS } from '../domain/settings';
 import { InMemoryKeyValueStore } from '../../dev/fakes/InMemoryKeyValueStore';
+import { createPreset } from '../../dev/testing/createPreset';
+import { createSchedule } from '../../dev/testing/sampleSettings';
 import { createSettingsStore } from './settingsStore';
 
-function createPreset(id, createdAtMs) {
-  return { id, name: id, strength: 60, appearance: DEFAULT_SETTINGS.appearance, createdAtMs };
-}
-
 describe('the settings store', () => {
-  const presets = [createPreset('train', 1), createPreset('office', 2)];
+  const presets = [
+    { ...createPreset('train'), createdAtMs: 1 },
+    { ...createPreset('office'), createdAtMs: 2 },
+  ];
   let keyValueStore;
   let store;
   beforeEach(() => {
@@ -50,7 +50,7 @@ describe('the settings store', () => {
   });
 
   it('reads items in the order of their creation', () => {
-    store.commit({ presets: [...presets, createPreset('first', 0)] });
+    store.commit({ presets: [...presets, createPreset('first')] });
 
     expect(readStoredSettings().presets.map(({ id }) => id)).toEqual(['first', 'train', 'office']);
   });
@@ -80,4 +80,13 @@ describe('the settings store', () => {
 
     expect(store.getState().current.appearance).toBe(appearance);
   });
+});
+
+test('orders committed schedules by start time', () => {
+  const settingsStore = createSettingsStore(new InMemoryKeyValueStore());
+  const [morning, evening] = [createSchedule('07:30', '08:00'), createSchedule('17:30', '18:00')];
+
+  settingsStore.commit({ schedules: [evening, morning] });
+
+  expect(settingsStore.getState().committed.schedules).toEqual([morning, evening]);
 });

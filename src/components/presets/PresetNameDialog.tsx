@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { findNameProblem, normalizeName } from '../../domain/itemName';
 import { findPresetByName, MAX_PRESET_COUNT, type Preset } from '../../domain/preset';
-import { compareByCreation } from '../../storage/settingsStorage';
 import { useSettings, useSettingsStore } from '../context/AppContext';
 import { Dialog } from '../feedback/Dialog';
 import { NameField } from '../inputs/NameField';
@@ -29,7 +28,7 @@ export function PresetNameDialog({ title, preset, onClose }: PresetNameDialogPro
   function savePreset(): void {
     const namedPreset = { ...preset, name: normalizeName(name) };
     const keptPresets = otherPresets.filter((other) => other !== duplicate);
-    settingsStore.commit({ presets: [...keptPresets, namedPreset].sort(compareByCreation) });
+    settingsStore.commit({ presets: [...keptPresets, namedPreset] });
     onClose(namedPreset.name);
   }
 

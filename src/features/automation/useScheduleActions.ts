@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSettingsStore } from '../../components/context/AppContext';
 import { useShowMessage } from '../../components/feedback/MessageHost';
 import type { Schedule } from '../../domain/schedule';
-import { compareByStartTime } from '../../storage/settingsStorage';
 
 interface ScheduleActions {
   /** Adds the schedule, or replaces the one with its id. */
@@ -21,8 +20,7 @@ export function useScheduleActions(): ScheduleActions {
   }
 
   function saveSchedule(schedule: Schedule): void {
-    const schedules = [...getOtherSchedules(schedule), schedule].sort(compareByStartTime);
-    settingsStore.commit({ schedules });
+    settingsStore.commit({ schedules: [...getOtherSchedules(schedule), schedule] });
   }
 
   function deleteSchedule(schedule: Schedule): void {

@@ -10,7 +10,6 @@ import { Screen, SCREEN_CONTENT_STYLE } from '../../components/layout/Screen';
 import { PresetNameDialog } from '../../components/presets/PresetNameDialog';
 import { useActivePresetId } from '../../components/presets/useActivePresetId';
 import type { Preset } from '../../domain/preset';
-import { compareByCreation } from '../../storage/settingsStorage';
 import { PresetRow } from './PresetRow';
 
 export function PresetsScreen(): ReactNode {
@@ -69,7 +68,7 @@ function useDeletePreset(): (preset: Preset) => void {
       const getOtherPresets = (): Preset[] =>
         settingsStore.getState().committed.presets.filter(({ id }) => id !== preset.id);
       const restorePreset = (): void =>
-        settingsStore.commit({ presets: [...getOtherPresets(), preset].sort(compareByCreation) });
+        settingsStore.commit({ presets: [...getOtherPresets(), preset] });
 
       settingsStore.commit({ presets: getOtherPresets() });
       showMessage({
