@@ -7,9 +7,16 @@ import { isDiskFull } from './isDiskFull';
 export function createPatternFileStore(): PatternFileStore {
   const tileDirectory = new Directory(Paths.document, 'patterns');
 
-  function getTileFile(patternId: string): File {
+  // Read once: `uri` is a native call, and each drawn frame asks for a tile's URI.
+  const tileDirectoryUri = tileDirectory.uri;
+
+  function getTileUri(patternId: string): string {
     // The cropper always writes JPEG.
-    return new File(tileDirectory, `${patternId}.jpg`);
+    return Paths.join(tileDirectoryUri, `${patternId}.jpg`);
+  }
+
+  function getTileFile(patternId: string): File {
+    return new File(getTileUri(patternId));
   }
 
   const saveTile: PatternFileStore['saveTile'] = async (patternId, imageUri) => {
@@ -29,7 +36,7 @@ export function createPatternFileStore(): PatternFileStore {
   };
 
   return {
-    getTileUri: (patternId) => getTileFile(patternId).uri,
+    getTileUri,
     hasTile: (patternId) => getTileFile(patternId).exists,
     saveTile,
     deleteTile: (patternId) => deleteIfExists(getTileFile(patternId)),
