@@ -2,13 +2,13 @@ import { createPreset } from '../../dev/testing/createPreset';
 import { createSchedule } from '../../dev/testing/sampleSettings';
 import { defineScreenshotTest } from './defineScreenshotTest';
 
-const createList = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
-
 defineScreenshotTest('limits', async (simulator, capture) => {
   await simulator.openHome();
   await simulator.commitSettings({
-    presets: createList(200, (index) => createPreset(`Preset ${index + 1}`)),
-    schedules: createList(50, (index) => createSchedule(`01:${10 + index}`, '03:00')),
+    presets: Array.from({ length: 200 }, (_, index) => createPreset(`Preset ${index + 1}`)),
+    schedules: Array.from({ length: 50 }, (_, index) =>
+      createSchedule(`01:${10 + index}`, '03:00'),
+    ),
   });
   await simulator.press('tab', 'appearance.tab');
   await simulator.press('tab', 'appearance.panel.coverage');

@@ -10,6 +10,7 @@ import { PatternGlow } from '../../components/patterns/PatternGlow';
 import { pulseHaptics } from '../../components/pulseHaptics';
 import { Text } from '../../components/Text';
 import { describeStatus } from '../../runtime/describeStatus';
+import { getControlStatus } from '../../runtime/selectors';
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { PowerButton } from './PowerButton';
@@ -22,7 +23,7 @@ export function StatusPanel(): ReactNode {
   const { isShortLandscape } = useCompactLayout();
   const { requestPermission } = useSystemScreens();
   const hasPermission = usePermission('overlay');
-  const status = useSnapshot(({ nativeState }) => nativeState.toggleControl.status);
+  const status = useSnapshot(getControlStatus);
   const description = useSnapshot((snapshot) => describeStatus(snapshot, t));
   const glowStyle = useAnimatedStyle(
     () => ({ opacity: withTiming(status === 'on' ? 1 : 0) }),

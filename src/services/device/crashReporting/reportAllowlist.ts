@@ -6,6 +6,7 @@
 import type { ErrorEvent, TransactionEvent } from '@sentry/react-native';
 import * as z from 'zod/mini';
 
+import { createListSchema } from '../../../domain/fieldSchemas';
 import { filterStateSchema } from '../../../domain/filterState';
 
 export const STATUS_BREADCRUMB_CATEGORY = 'filter.status';
@@ -25,13 +26,6 @@ function createHexIdSchema(digitCount: number): z.ZodMiniType<string> {
 
 function createConstantSchema<Value extends string>(value: Value): z.ZodMiniType<Value> {
   return z.catch(z.literal(value), value);
-}
-
-/** Drops the items that `itemSchema` rejects. A value that is no array becomes an empty one. */
-function createListSchema<Item>(itemSchema: z.ZodMiniType<Item>): z.ZodMiniType<Item[]> {
-  const parseItems = (items: unknown[]): Item[] =>
-    items.flatMap((item) => itemSchema.safeParse(item).data ?? []);
-  return z.catch(z.pipe(z.array(z.unknown()), z.transform(parseItems)), []);
 }
 
 function createOptionalSchema<Value>(
